@@ -1,0 +1,13 @@
+export type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in order. A failure reaches its own caller and holds up nothing. */
+export function createQueue(): Queue {
+    let last: Promise<unknown> = Promise.resolve();
+    return (task) => {
+        const result = last.then(task);
+        last = result.then(ignore, ignore);
+        return result;
+    };
+}
+
+export function ignore(): void {}
