@@ -1,0 +1,117 @@
+import { LATE_ALERT_GRACE_MS, MAX_ARMED_ALERTS } from '@/constants/limits';
+import { armAlerts } from '@/services/armingService';
+import type { Clock } from '@/types/device';
+import type { Instant, Message, Routine, WithSender } from '@/types/entities';
+import type { Reader, Repository } from '@/types/repository';
+import type { Alert, AlertStatus, Scheduler } from '@/types/scheduler';
+import { isJustDue, planAlerts, TEST_ALERT_ID, testAlert, unchangedRepeats } from '@/utils/alert-plan';
+import { ignore } from '@/utils/queue';
+import { nextOccurrence } from '@/utils/routine-occurrences';
+
+/** What set a reconcile off, where that changes which alerts it touches. */
+export interface AlertCue {
+    /** The system has just shown this alert. */
+    shownId?: string;
+    /** The user opened the app, which may have been force-stopped. */
+    launched?: boolean;
+    sendTest?: boolean;
+}
+
+export interface AlertReport extends AlertStatus {
+    failed: boolean;
+    nextDueAt: Instant | null;
+}
+
+interface Upcoming {
+    pending: WithSender<Message>[];
+    pendingCount: number;
+    routines: WithSender<Routine>[];
+}
+
+async function readUpcoming(reader: Reader): Promise<Upcoming> {
+    const pending = await reader.listPending({ offset: 0, limit: MAX_ARMED_ALERTS });
+    const pendingCount = pending.length < MAX_ARMED_ALERTS ? pending.length : (await reader.getTotals()).pending;
+    return { pending, pendingCount, routines: await reader.listRoutines() };
+}
+
+async function announcesUnreadNote(reader: Reader, { data, fireAt }: Alert, now: Date): Promise<boolean> {
+    if (data.messageId) {
+        const [note] = await reader.getMessages([data.messageId]);
+        return note?.deliverAt === fireAt && !note.read;
+    }
+    const note = data.threadId && data.routineId ? await reader.findLatestOccurrence(data.threadId, data.routineId, now.toISOString()) : null;
+    return note !== null && !note.read && now.getTime() - Date.parse(note.deliverAt) < LATE_ALERT_GRACE_MS;
+}
+
+/** Cancelling or replacing an alert that is due but not yet shown would swallow it. */
+async function findUnshown(reader: Reader, candidates: Alert[], routines: WithSender<Routine>[], now: Date): Promise<Alert[]> {
+    const due = candidates.filter((alert) => isJustDue(alert, now));
+    const repeats = due.filter((alert) => alert.repeat);
+    const unshown: Alert[] = [];
+    for (const alert of [...due.filter((alert) => !alert.repeat), ...unchangedRepeats(repeats, routines, now)]) {
+        if (await announcesUnreadNote(reader, alert, now)) unshown.push(alert);
+    }
+    return unshown;
+}
+
+async function storeHints(repository: Repository, { pending, routines }: Upcoming, armed: Alert[]): Promise<void> {
+    const byMessageId: Record<string, string> = {};
+    for (const { id, data } of armed) if (data.messageId && pending.some((message) => message.id === data.messageId)) byMessageId[data.messageId] = id;
+    const messagesDiffer = pending.some((message) => message.notificationId !== (byMessageId[message.id] ?? null));
+
+    const changedRoutines = routines.flatMap((routine) => {
+        const notificationIds = armed.flatMap(({ id, data }) => (data.routineId === routine.id ? [id] : [])).sort();
+        return notificationIds.join() === routine.notificationIds.join() ? [] : [{ ...routine, notificationIds }];
+    });
+    if (!messagesDiffer && changedRoutines.length === 0) return;
+
+    await repository.transaction(async (store) => {
+        if (messagesDiffer) await store.setNotificationIds(byMessageId);
+        await store.putRoutines(changedRoutines);
+    });
+}
+
+function findNextDue({ pending, routines }: Upcoming, now: Date): Instant | null {
+    const occurrences = routines.filter((routine) => routine.active).map((routine) => nextOccurrence(routine, now, routine.nextOwedDate).toISOString());
+    return [...occurrences, ...pending.slice(0, 1).map((message) => message.deliverAt)].sort()[0] ?? null;
+}
+
+/** The second half of a reconcile: makes the armed alerts match the database. */
+export function createAlertSync(scheduler: Scheduler, clock: Clock): (repository: Repository, now: Date, cue: AlertCue) => Promise<AlertReport> {
+    let knownConditions = '';
+    // Android lists alerts that the system has dropped, so a listing counts only for what this process armed under today's conditions.
+    const trusted = new Set<string>();
+
+    return async (repository, now, cue) => {
+        const [permission, exactAlarms, listed] = await Promise.all([scheduler.getPermission(), scheduler.getExactAlarmPermission(), scheduler.listScheduled()]);
+        const conditions = [permission, exactAlarms, clock.zone()].join();
+        // A dropped repeat that was left alone would never ring again, which is worse than missing one late ring.
+        const repeatsMayBeDead = cue.launched === true || (knownConditions !== '' && conditions !== knownConditions);
+        if (conditions !== knownConditions) trusted.clear();
+        knownConditions = conditions;
+
+        const candidates = listed.filter(({ id, repeat }) => id !== cue.shownId && !(repeat && repeatsMayBeDead && !trusted.has(id)));
+        const { upcoming, unshown } = await repository.read(async (reader) => {
+            const upcoming = await readUpcoming(reader);
+            return { upcoming, unshown: await findUnshown(reader, candidates, upcoming.routines, now) };
+        });
+
+        const newTest = cue.sendTest ? [testAlert(now)] : [];
+        const runningTest = candidates.filter(({ id, fireAt }) => id === TEST_ALERT_ID && !cue.sendTest && Math.abs(now.getTime() - Date.parse(fireAt)) < LATE_ALERT_GRACE_MS);
+        const kept = [...unshown, ...runningTest];
+        const plan = planAlerts({ ...upcoming, now, kept: [...kept, ...newTest], refillsItself: scheduler.wakesAppOnDelivery });
+
+        const { armed, failed } = await armAlerts(scheduler, { listed, wanted: [...newTest, ...plan.alerts], kept, trusted });
+        await storeHints(repository, upcoming, armed).catch(ignore);
+
+        return {
+            permission,
+            exactAlarms,
+            armed: armed.filter(({ data }) => data.threadId).length,
+            waiting: plan.waiting,
+            // Without permission the banner is the better explanation.
+            failed: failed && permission === 'granted',
+            nextDueAt: findNextDue(upcoming, now)
+        };
+    };
+}
