@@ -1,6 +1,7 @@
 import '@/dev/screen/screen.css';
 
 import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
 
 import { createRemotePhone } from '@/dev/phone/remote';
 import { startPhone } from '@/dev/phone/start';
@@ -16,7 +17,7 @@ applyTheme();
 if (wideWindow.matches) {
     const { phone, connect } = createRemotePhone();
     window.phone = phone;
-    void import('@/dev/on-demand').then(async ({ startDesk }) => registerRootComponent(await startDesk(connect)));
+    registerRootComponent(lazy(async () => ({ default: await (await import('@/dev/on-demand')).startDesk(connect) })));
 } else {
     const { phone, Screen } = startPhone();
     window.phone = phone;

@@ -20,7 +20,7 @@ async function startPreview(): Promise<void> {
     const url = `http://localhost:${port}`;
 
     // Expo stops if it fails to open a browser, so that is done here.
-    runExpo(['start', 'dev', '--web', '--localhost', '--port', String(port)], { BROWSER: 'none' });
+    runExpo(['start', '--web', '--localhost', '--port', String(port)], { BROWSER: 'none' });
     while (!(await fetch(url, { method: 'HEAD' }).catch(() => null))) await pause(POLL_MS);
 
     console.log(`\nMorrowpost is running at ${url}\n`);
