@@ -19,7 +19,12 @@ const light = {
     dangerTint: '#fdecea',
     warning: '#b45309',
     warningTint: '#fef6e4',
-    backdrop: 'rgba(17, 17, 17, 0.45)'
+    backdrop: 'rgba(17, 17, 17, 0.45)',
+    // For illustrations.
+    paper: '#ffffff',
+    pencil: '#dde3ea',
+    leaf: '#1f9d57',
+    sun: '#fbbf24'
 };
 
 export type Palette = typeof light;
@@ -45,7 +50,11 @@ const dark: Palette = {
     dangerTint: '#3a1212',
     warning: '#f39c12',
     warningTint: '#3a2a00',
-    backdrop: 'rgba(0, 0, 0, 0.7)'
+    backdrop: 'rgba(0, 0, 0, 0.7)',
+    paper: '#333333',
+    pencil: '#555555',
+    leaf: '#1f9d57',
+    sun: '#fbbf24'
 };
 
 export const PALETTES = { light, dark };
@@ -58,3 +67,15 @@ export const SHADOWS = {
     button: '0 4px 8px rgba(46, 204, 113, 0.3)',
     fab: '0 6px 10px rgba(46, 204, 113, 0.35)'
 };
+
+export type ColorName = keyof Palette;
+
+/** An ink and the tint that it reads well on. */
+export const TONES = {
+    brand: { ink: 'brandInk', tint: 'brandTint' },
+    neutral: { ink: 'textSoft', tint: 'tile' },
+    warning: { ink: 'warning', tint: 'warningTint' },
+    danger: { ink: 'danger', tint: 'dangerTint' }
+} as const satisfies Record<string, { ink: ColorName; tint: ColorName }>;
+
+export type Tone = keyof typeof TONES;

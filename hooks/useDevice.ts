@@ -2,13 +2,14 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import type { Core, CoreParts } from '@/services/reconcileService';
 import type { BackupFiles } from '@/types/backup';
-import type { PickerProps, SystemSettings } from '@/types/device';
+import type { LocalHabits, PickerProps, SystemSettings } from '@/types/device';
 import type { ThemeChoice } from '@/types/entities';
 
 /** Everything that an entry point hands in. */
 export interface Device extends CoreParts {
     systemSettings: SystemSettings;
     files: BackupFiles;
+    readHabits(): LocalHabits;
     DateTimePicker: ComponentType<PickerProps>;
     /** Makes what the system draws for the app (pickers, the keyboard) follow the theme. */
     setSystemTheme(theme: ThemeChoice): void;

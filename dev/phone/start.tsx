@@ -10,6 +10,7 @@ import { BrowserPicker } from '@/dev/stand-ins/BrowserPicker';
 import { clock } from '@/dev/stand-ins/clock';
 import { claimDatabase, openDatabase } from '@/dev/stand-ins/database';
 import { files } from '@/dev/stand-ins/files';
+import { readHabits } from '@/dev/stand-ins/habits';
 import { keepFiringAlerts, scheduler } from '@/dev/stand-ins/notifications';
 import { systemSettings } from '@/dev/stand-ins/system-settings';
 
@@ -29,6 +30,7 @@ export function startPhone(): { phone: Phone; Screen: ComponentType } {
         newId: () => crypto.randomUUID(),
         systemSettings,
         files,
+        readHabits,
         DateTimePicker: BrowserPicker,
         setSystemTheme: (theme) => changePhone({ colorScheme: theme === 'system' ? '' : theme }),
         restart: async () => location.reload()

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Waiting } from '@/components/ui/Waiting';
+import { COLUMN, GUTTER } from '@/constants/metrics';
+import type { PagedList } from '@/hooks/useStored';
+
+interface CardListProps<Row> {
+    list: PagedList<Row>;
+    header?: ReactNode;
+    empty: ReactElement | null;
+    renderRow: (row: Row) => ReactElement;
+}
+
+export function CardList<Row extends { id: string }>({ list, header, empty, renderRow }: CardListProps<Row>): ReactNode {
+    return (
+        <FlatList
+            data={list.data}
+            renderItem={({ item }) => <Spaced>{renderRow(item)}</Spaced>}
+            ListHeaderComponent={<>{header}</>}
+            ListEmptyComponent={list.data ? empty : <Waiting on={list} />}
+            contentContainerStyle={styles.content}
+            initialNumToRender={8}
+            maxToRenderPerBatch={4}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            onEndReached={list.loadMore}
+        />
+    );
+}
+
+/** Keeps the list's rhythm, for its rows and for what its header holds. */
+export function Spaced({ children }: { children: ReactNode }): ReactNode {
+    return children ? <View style={styles.spaced}>{children}</View> : null;
+}
+
+const styles = StyleSheet.create({
+    // The last row scrolls clear of the floating button.
+    content: { ...COLUMN, flexGrow: 1, padding: GUTTER, paddingBottom: 98 },
+    spaced: { marginBottom: 12 }
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { I18nManager, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '@/constants/palette';
+import { FONTS, type TextVariant, TYPE_SCALE } from '@/constants/typography';
+import { usePalette } from '@/hooks/usePalette';
+import { isRightToLeft, needsSystemFont } from '@/utils/script';
+
+interface TextProps extends NativeTextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    headingLevel?: 1 | 2;
+}
+
+export function Text({ variant = 'body', color = 'text', headingLevel, style, ...rest }: TextProps): ReactNode {
+    const palette = usePalette();
+    return (
+        <NativeText
+            style={[TYPE_SCALE[variant], { color: palette[color] }, style]}
+            {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+            {...rest}
+        />
+    );
+}
+
+/** Gives a user's text its own direction and, where Kanit lacks its script, the system font throughout. */
+export function scriptStyle(text: string, variant: TextVariant = 'body'): TextStyle {
+    const rightToLeft = isRightToLeft(text);
+    return {
+        writingDirection: rightToLeft ? 'rtl' : 'ltr',
+        // A right-to-left layout swaps the two sides.
+        textAlign: rightToLeft === I18nManager.getConstants().isRTL ? 'left' : 'right',
+        ...(needsSystemFont(text) && { fontFamily: 'System', fontWeight: TYPE_SCALE[variant].fontFamily === FONTS.bold ? '700' : '400', letterSpacing: 0 })
+    };
+}
+
+/** For anything that the user wrote. */
+export function UserText({ style, ...rest }: TextProps & { children: string }): ReactNode {
+    return (
+        <Text
+            style={[scriptStyle(rest.children, rest.variant), style]}
+            {...rest}
+        />
+    );
+}

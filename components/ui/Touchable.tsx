@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { PRESSED_OPACITY, TOUCH_TARGET } from '@/constants/metrics';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+    style?: StyleProp<ViewStyle>;
+}
+
+/** A button that is large enough for a thumb, and shows that it was pressed. */
+export function Touchable({ style, ...rest }: TouchableProps): ReactNode {
+    return (
+        <Pressable
+            role="button"
+            style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+            {...rest}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    pressed: { opacity: PRESSED_OPACITY }
+});

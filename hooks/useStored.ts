@@ -1,0 +1,41 @@
+import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { PAGE_SIZE } from '@/constants/metrics';
+import { useDevice } from '@/hooks/useDevice';
+import type { Page, Reader, Totals } from '@/types/repository';
+
+/** Queries under this key are read again whenever the database changes. */
+export const STORED_QUERY = 'stored';
+
+export function useStored<Data>(key: readonly unknown[], read: (reader: Reader) => Promise<Data>): UseQueryResult<Data> {
+    const { core } = useDevice();
+    return useQuery({ queryKey: [STORED_QUERY, ...key], queryFn: () => core.read(read) });
+}
+
+export function useTotals(): Totals | undefined {
+    return useStored(['totals'], (reader) => reader.getTotals()).data;
+}
+
+export interface Loadable<Data> {
+    data: Data | undefined;
+    isError: boolean;
+    refetch(): unknown;
+}
+
+export interface PagedList<Row> extends Loadable<Row[]> {
+    loadMore?(): void;
+}
+
+export function useStoredPages<Row>(key: readonly unknown[], read: (reader: Reader, page: Page) => Promise<Row[]>): PagedList<Row> {
+    const { core } = useDevice();
+    const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+        queryKey: [STORED_QUERY, ...key],
+        queryFn: ({ pageParam }) => core.read((reader) => read(reader, { offset: pageParam, limit: PAGE_SIZE })),
+        initialPageParam: 0,
+        getNextPageParam: (rows, _pages, offset) => (rows.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
+        placeholderData: keepPreviousData
+    });
+    const rows = useMemo(() => data?.pages.flat(), [data]);
+    return { data: rows, isError, refetch, loadMore: () => hasNextPage && fetchNextPage({ cancelRefetch: false }) };
+}
