@@ -1,0 +1,3 @@
+export default function BackupFlow(): null {
+    return null;
+}

@@ -1,0 +1,72 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { ArrivalPreview } from '@/components/Message/ArrivalPreview';
+import { PrivateBody } from '@/components/Message/PrivateBody';
+import { SealSection } from '@/components/Message/SealSection';
+import { ThreadSection } from '@/components/Message/ThreadSection';
+import { QuickTimes } from '@/components/Message/TimeChips';
+import { TimingSection } from '@/components/Message/TimingSection';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { EditorFrame, type EditorFrameHandle } from '@/components/ui/EditorFrame';
+import { Strip } from '@/components/ui/Strip';
+import { useMessageEditor } from '@/hooks/useMessageEditor';
+import type { EditorStart } from '@/services/editorService';
+
+const TITLES = { new: 'New message', draft: 'New message', edit: 'Edit message', copy: 'Send again' };
+const DELETE_QUESTION = { title: 'Delete this message?', message: "It won't be delivered." };
+
+interface MessageEditorProps {
+    start: EditorStart;
+    onDiscardDraft: () => Promise<void>;
+}
+
+export function MessageEditor({ start, onDiscardDraft }: MessageEditorProps): ReactNode {
+    const frame = useRef<EditorFrameHandle>(null);
+    const editor = useMessageEditor(start, () => frame.current?.showErrors());
+    const { form, hasArrived, isKeptAsDraft } = editor;
+    const [isDiscarding, setIsDiscarding] = useState(false);
+
+    return (
+        <FormProvider {...form}>
+            <EditorFrame
+                ref={frame}
+                editor={editor}
+                title={TITLES[start.kind]}
+                saveLabel={hasArrived ? 'Schedule as new' : undefined}
+                deleteQuestion={start.kind === 'edit' && !hasArrived ? DELETE_QUESTION : undefined}
+                hasUnsavedChanges={form.formState.isDirty && !isKeptAsDraft}
+            >
+                {hasArrived && (
+                    <Strip
+                        urgent
+                        icon="mail"
+                        tone="warning"
+                        text="This message has already arrived. Your typing is still here: pick a time to schedule it as new."
+                    />
+                )}
+                {start.kind === 'draft' && (
+                    <Strip
+                        icon="file-text"
+                        text="Draft restored"
+                        actions={[{ label: 'Discard', onPress: () => setIsDiscarding(true) }]}
+                    />
+                )}
+                <PrivateBody start={start} />
+                <QuickTimes />
+                <ArrivalPreview />
+                <TimingSection />
+                <ThreadSection threads={start.threads} />
+                {!start.values.sealed && <SealSection />}
+            </EditorFrame>
+            {isDiscarding && (
+                <ConfirmDialog
+                    title="Discard this draft?"
+                    message="Its text will be gone."
+                    actions={[{ label: 'Discard', kind: 'danger', onPress: onDiscardDraft }]}
+                    onClose={() => setIsDiscarding(false)}
+                />
+            )}
+        </FormProvider>
+    );
+}

@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from 'react';
+import { Text as Span } from 'react-native';
+
+import { SenderCard } from '@/components/Thread/SenderCard';
+import { scriptStyle, Text } from '@/components/ui/Text';
+import { usePalette } from '@/hooks/usePalette';
+import type { SearchHit } from '@/services/browseService';
+
+interface SearchResultProps {
+    hit: SearchHit;
+    onOpen: (hit: SearchHit) => void;
+}
+
+export const SearchResult = memo(function SearchResult({ hit, onOpen }: SearchResultProps): ReactNode {
+    const palette = usePalette();
+    const { before, match, after } = hit.excerpt;
+    const text = before + match + after;
+    return (
+        <SenderCard
+            threadId={hit.threadId}
+            senderName={hit.senderName}
+            at={hit.at}
+            spokenText={text}
+            onPress={() => onOpen(hit)}
+        >
+            <Text
+                variant="small"
+                color="textSoft"
+                numberOfLines={2}
+                style={scriptStyle(text)}
+            >
+                {before}
+                <Span style={{ color: palette.brandInk, backgroundColor: palette.brandTint }}>{match}</Span>
+                {after}
+            </Text>
+        </SenderCard>
+    );
+});
