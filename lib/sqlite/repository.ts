@@ -4,7 +4,8 @@ import { createWriter } from '@/lib/sqlite/writer';
 import { type Repository, StorageError } from '@/types/repository';
 import { createQueue, ignore } from '@/utils/queue';
 
-// secure_delete zeroes deleted text. The cache, in KiB, is sized to hold the search index of 100,000 notes.
+// secure_delete zeroes a deleted row. A copy left behind when a row moved between pages goes only with the page, so only a wipe is sure to leave nothing.
+// The cache, in KiB, is sized to hold the search index of 100,000 notes.
 const CONNECTION_SETUP = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -32768;';
 
 async function recreateTables(db: SqlConnection): Promise<void> {

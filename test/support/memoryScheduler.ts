@@ -25,6 +25,8 @@ export class MemoryScheduler implements Scheduler {
     /** Every alert ever shown. `fireAt` is the moment it was shown. */
     rung: Alert[] = [];
     tray: Alert[] = [];
+    /** The most that were ever armed at once. */
+    mostArmed = 0;
 
     private readonly clock: FakeClock;
     private readonly items = new Map<string, { alert: Alert; nextAt: number }>();
@@ -121,5 +123,6 @@ export class MemoryScheduler implements Scheduler {
         this.record('schedule', content.id);
         if (!(at > this.clock.now())) throw new Error('An alert must be in the future');
         this.items.set(content.id, { alert: { ...content, fireAt: at.toISOString() }, nextAt: at.getTime() });
+        this.mostArmed = Math.max(this.mostArmed, this.items.size);
     }
 }

@@ -9,8 +9,6 @@ export interface TestDatabase extends SqlConnection {
     close(): void;
 }
 
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'cache_size'];
-
 let engine;
 
 /** Real SQLite, in memory: empty, or a copy of the given file. */
@@ -41,14 +39,18 @@ export async function openSqlJs(bytes?: Uint8Array): Promise<TestDatabase> {
             return { changes: db.getRowsModified() };
         },
         getAllAsync: async (sql, params) => query(sql, params),
-        export: () => {
-            // sql.js closes and reopens the connection to export, which forgets its pragmas and statements.
-            const pragmas = CONNECTION_PRAGMAS.map((name) => `PRAGMA ${name} = ${query(`PRAGMA ${name}`)[0][name]};`);
-            const file = db.export();
-            prepared.clear();
-            db.run(pragmas.join(''));
-            return file;
-        },
+        export: () => db.export(),
         close: () => db.close()
     };
+}
+
+/** The same connection, with a hook before each statement. A hook that throws fails the statement. */
+export function watchStatements(db: SqlConnection, before: (sql: string, params: SqlValue[]) => unknown): SqlConnection {
+    const watched =
+        (method: keyof SqlConnection) =>
+        async (sql: string, params: SqlValue[] = []) => {
+            before(sql, params);
+            return db[method](sql, params);
+        };
+    return { execAsync: watched('execAsync'), runAsync: watched('runAsync'), getAllAsync: watched('getAllAsync') } as SqlConnection;
 }
