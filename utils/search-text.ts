@@ -1,3 +1,7 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+import { toOneLine } from '@/utils/text';
+
 // Accents and pointing only. In Thai or Devanagari most marks are vowels, and dropping them would match other words.
 const ACCENTS = /[\u0300-\u036f\u0483-\u0487\u0591-\u05bd\u05bf-\u05c2\u05c7\u064b-\u065f\u0670\u093c\u09bc\u0e48-\u0e4b\u0ec8-\u0ecb\u1ab0-\u1aff\u1dc0-\u1dff\ufe00-\ufe0f]/g;
 
@@ -16,24 +20,35 @@ export function foldForSearch(text: string): string {
         .replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
-const WORDS_BEFORE_MATCH = 4;
+// A longer run is most likely a script that puts no spaces between its words.
+const LONGEST_WORD_UNITS = 24;
+/** Four words and their spaces, or eight characters. */
+const PIECES_BEFORE_MATCH = 8;
+
+/** Words, the spaces between them, and the characters of any run too long to be a word. */
+function splitPieces(text: string): string[] {
+    return toOneLine(text)
+        .split(/( )/)
+        .flatMap((run) => (run.length > LONGEST_WORD_UNITS ? [...splitGraphemes(run)] : [run]));
+}
 
 /** The text from just before the first match, split around the words that hold it. */
 export function excerptAround(text: string, query: string): { before: string; match: string; after: string } {
-    const words = text.trim().split(/\s+/);
-    const folded = words.map(foldForSearch);
-    const needle = foldForSearch(query);
-    const haystack = folded.join(' ');
+    const pieces = splitPieces(text);
+    let haystack = '';
+    const ends = pieces.map(foldForSearch).map((folded) => {
+        haystack += folded.startsWith(' ') && haystack.endsWith(' ') ? folded.slice(1) : folded;
+        return haystack.length;
+    });
+    const needle = foldForSearch(query).trim();
     const start = haystack.indexOf(needle);
-    if (start < 0) return { before: '', match: '', after: words.join(' ') };
+    if (start < 0 || needle === '') return { before: '', match: '', after: pieces.join('') };
 
-    const wordAt = (offset: number): number => haystack.slice(0, offset).split(' ').length - 1;
-    const first = wordAt(start);
-    const end = wordAt(start + needle.length) + 1;
-    const lead = words.slice(Math.max(0, first - WORDS_BEFORE_MATCH), first);
+    const first = ends.findIndex((end) => end > start);
+    const last = ends.findIndex((end) => end >= start + needle.length);
     return {
-        before: (first > WORDS_BEFORE_MATCH ? '…' : '') + [...lead, ''].join(' '),
-        match: words.slice(first, end).join(' '),
-        after: ['', ...words.slice(end)].join(' ')
+        before: (first > PIECES_BEFORE_MATCH ? '…' : '') + pieces.slice(Math.max(0, first - PIECES_BEFORE_MATCH), first).join(''),
+        match: pieces.slice(first, last + 1).join(''),
+        after: pieces.slice(last + 1).join('')
     };
 }
