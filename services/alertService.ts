@@ -4,7 +4,7 @@ import type { Clock } from '@/types/device';
 import type { Instant, Message, Routine, WithSender } from '@/types/entities';
 import type { Reader, Repository } from '@/types/repository';
 import type { Alert, AlertStatus, Scheduler } from '@/types/scheduler';
-import { isJustDue, planAlerts, TEST_ALERT_ID, testAlert, unchangedRepeats } from '@/utils/alert-plan';
+import { isJustDue, isSameAlert, planAlerts, TEST_ALERT_ID, testAlert, unchangedRepeats } from '@/utils/alert-plan';
 import { ignore } from '@/utils/queue';
 import { nextOccurrence } from '@/utils/routine-occurrences';
 
@@ -81,12 +81,13 @@ export function createAlertSync(scheduler: Scheduler, clock: Clock): (repository
     let knownConditions = '';
     // Android lists alerts that the system has dropped, so a listing counts only for what this process armed under today's conditions.
     const trusted = new Set<string>();
+    // A dropped repeat that was left alone would never ring again, which is worse than missing one late ring.
+    let repeatsMayBeDead = false;
 
     return async (repository, now, cue) => {
         const [permission, exactAlarms, listed] = await Promise.all([scheduler.getPermission(), scheduler.getExactAlarmPermission(), scheduler.listScheduled()]);
         const conditions = [permission, exactAlarms, clock.zone()].join();
-        // A dropped repeat that was left alone would never ring again, which is worse than missing one late ring.
-        const repeatsMayBeDead = cue.launched === true || (knownConditions !== '' && conditions !== knownConditions);
+        repeatsMayBeDead ||= cue.launched === true || (knownConditions !== '' && conditions !== knownConditions);
         if (conditions !== knownConditions) trusted.clear();
         knownConditions = conditions;
 
@@ -101,7 +102,11 @@ export function createAlertSync(scheduler: Scheduler, clock: Clock): (repository
         const kept = [...unshown, ...runningTest];
         const plan = planAlerts({ ...upcoming, now, kept: [...kept, ...newTest], refillsItself: scheduler.wakesAppOnDelivery });
 
-        const { armed, failed } = await armAlerts(scheduler, { listed, wanted: [...newTest, ...plan.alerts], kept, trusted });
+        // iOS takes a repeat's wall-clock time from its start, so a start worked out in a stale zone would move it for good.
+        const frozen = clock.isZoneStale() ? plan.alerts.filter((alert) => alert.repeat && listed.some((other) => isSameAlert(alert, other))) : [];
+        const wanted = [...newTest, ...plan.alerts.filter((alert) => !frozen.includes(alert))];
+
+        const { armed, failed } = await armAlerts(scheduler, { listed, wanted, kept: [...kept, ...frozen], trusted });
         await storeHints(repository, upcoming, armed).catch(ignore);
 
         return {

@@ -42,8 +42,9 @@ export function sendAgain(core: Core, messageId: string, delay: ResendDelay): Pr
 
 /** Makes one note however often the system repeats the event. */
 export function sendAgainFromAlert(core: Core, alert: AlertRef, delay: ResendDelay): Promise<Outcome> {
-    return core.apply(async (job) => {
+    const copyOnce = async (job: Job): Promise<void> => {
         const source = await findAlertedNote(job.store, alert.data, job.now);
         if (source) await job.store.addMessagesOnce([{ ...copyForLater(job, source, delay), originKey: `${source.id}>${alert.id}>${delay}` }]);
-    });
+    };
+    return core.apply(copyOnce, { settledRoutines: alert.data.routineId !== undefined });
 }

@@ -18,6 +18,11 @@ export interface Outcome<Result = void> {
     alertFailed: boolean;
 }
 
+interface ChangeNeeds {
+    /** Routines must first write what they owe, even by a stale zone. Otherwise they wait for the restart, so as not to be early. */
+    settledRoutines?: boolean;
+}
+
 export type CoreEvent = { kind: 'stored' } | { kind: 'armed'; report: AlertReport };
 
 export interface Core extends Omit<CoreParts, 'openRepository'> {
@@ -26,7 +31,7 @@ export interface Core extends Omit<CoreParts, 'openRepository'> {
     /** Delivers what is due, then makes the armed alerts match the database. */
     reconcile(cue?: AlertCue): Promise<Outcome>;
     /** A reconcile that makes the user's change in the same transaction, after delivering. */
-    apply<Result>(change: (job: Job) => Promise<Result>): Promise<Outcome<Result>>;
+    apply<Result>(change: (job: Job) => Promise<Result>, needs?: ChangeNeeds): Promise<Outcome<Result>>;
     /** Takes a turn in the queue without reconciling. */
     enqueue<Result>(work: (repository: Repository) => Promise<Result>): Promise<Result>;
     subscribe(listener: (event: CoreEvent) => void): () => void;
@@ -48,13 +53,12 @@ export function createCore({ openRepository, scheduler, clock, newId }: CorePart
 
     const enqueue: Core['enqueue'] = (work) => queue(async () => work(await open()));
 
-    const run = <Result>(change: (job: Job) => Promise<Result>, isChange: boolean, cue: AlertCue = {}): Promise<Outcome<Result>> =>
+    const run = <Result>(change: (job: Job) => Promise<Result>, isChange: boolean, cue: AlertCue & ChangeNeeds = {}): Promise<Outcome<Result>> =>
         enqueue(async (repository) => {
             const now = clock.now();
             const { delivered, result } = await repository.transaction(async (store) => {
                 const job = { store, now, newId };
-                // With a stale zone routines wait for the restart, unless a change needs them settled first.
-                const withRoutines = isChange || !clock.isZoneStale();
+                const withRoutines = cue.settledRoutines || !clock.isZoneStale();
                 return { delivered: await deliverEverythingDue(job, withRoutines), result: await change(job) };
             });
             if (delivered || isChange) emit({ kind: 'stored' });
@@ -72,7 +76,7 @@ export function createCore({ openRepository, scheduler, clock, newId }: CorePart
         enqueue,
         read: async (work) => (await open()).read(work),
         reconcile: (cue) => run(async () => {}, false, cue),
-        apply: (change) => run(change, true),
+        apply: (change, needs) => run(change, true, needs),
         subscribe: (listener) => {
             listeners.add(listener);
             return () => listeners.delete(listener);

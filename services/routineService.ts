@@ -1,4 +1,5 @@
 import { routineSchema } from '@/schemas/routineSchema';
+import type { Job } from '@/services/deliveryService';
 import type { Core, Outcome } from '@/services/reconcileService';
 import { setSenderName } from '@/services/senderService';
 import { askAfterFirstSave } from '@/services/settingsService';
@@ -11,10 +12,14 @@ export async function findRoutine(reader: Reader, id: string | undefined): Promi
     return (await reader.listRoutines()).find((routine) => routine.id === id) ?? null;
 }
 
+function changeRoutines<Result>(core: Core, change: (job: Job) => Promise<Result>): Promise<Outcome<Result>> {
+    return core.apply(change, { settledRoutines: true });
+}
+
 /** Edits the routine with this id, or creates it: in the thread of the routine `besideId`, else in its own. */
 export async function saveRoutine(core: Core, id: string, typed: RoutineForm, besideId?: string): Promise<Outcome<Routine>> {
     const { senderName, ...fields } = routineSchema.parse(typed);
-    const outcome = await core.apply(async (job) => {
+    const outcome = await changeRoutines(core, async (job) => {
         const { store, now } = job;
         const stored = await findRoutine(store, id);
         const threadId = (stored ?? (await findRoutine(store, besideId)))?.threadId ?? (await startThread(job, senderName));
@@ -31,7 +36,7 @@ export async function saveRoutine(core: Core, id: string, typed: RoutineForm, be
 }
 
 function reviseWhere(core: Core, matches: (routine: Routine) => boolean, changes: Partial<Routine>): Promise<Outcome> {
-    return core.apply(async ({ store, now }) => {
+    return changeRoutines(core, async ({ store, now }) => {
         const routines = (await store.listRoutines()).filter(matches);
         await store.putRoutines(routines.map((routine) => reviseRoutine(routine, changes, now)));
     });
@@ -51,7 +56,7 @@ export function resumeRoutines(core: Core): Promise<Outcome> {
 }
 
 export function deleteRoutine(core: Core, id: string): Promise<Outcome> {
-    return core.apply(async ({ store }) => {
+    return changeRoutines(core, async ({ store }) => {
         const routine = await findRoutine(store, id);
         if (!routine) return;
         await store.deleteRoutine(id);
