@@ -5,30 +5,38 @@ import { BACKUP_APP } from '@/constants/backup';
 import { MAX_BODY_CHARACTERS, MAX_NAME_CHARACTERS } from '@/constants/limits';
 import { bodySchema, localDateSchema, senderNameSchema, timeOfDaySchema, weekdaysSchema } from '@/schemas/fieldSchema';
 import type { BackupThread } from '@/types/backup';
-import type { Message, Routine } from '@/types/entities';
+import type { Instant, Message, Routine } from '@/types/entities';
 import { owedDateAfter } from '@/utils/backup-routines';
-import { formatCount, isBlank, isStorable } from '@/utils/text';
+import { formatCount } from '@/utils/text';
 
 // Each field's description finishes the sentence "… must be". Zod's own messages can quote the value, which may be a note.
 
 const MAX_ID_LENGTH = 200;
 const MAX_KEY_LENGTH = 1000;
-const STORED_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
-function toStoredInstant(text: string, context: z.RefinementCtx): string {
-    if (STORED_INSTANT.test(text)) return text;
-    // An offset can carry the year past 9999, where text no longer sorts as time.
-    const instant: string | null = parseISO(text).toJSON();
-    if (instant !== null && STORED_INSTANT.test(instant)) return instant;
+/** As the app writes it, on a day that every month has. */
+const PLAIN_INSTANT = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+/** Without a zone, the moment would depend on where the phone is. */
+const ZONED_INSTANT = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-][01]\d(:?\d\d)?)$/;
+
+function toStoredInstant(text: string, context: z.RefinementCtx): Instant {
+    const stored: string | null = ZONED_INSTANT.test(text) ? parseISO(text).toJSON() : null;
+    // An offset can carry the year past 9999, where it gains a sign and no longer sorts as text.
+    if (stored !== null && ZONED_INSTANT.test(stored)) return stored;
     context.addIssue({ code: 'custom', fatal: true });
     return z.NEVER;
 }
 
-const labelUpTo = (length: number): z.ZodType<string> =>
-    z.custom<string>((text) => typeof text === 'string' && text.length <= length && !isBlank(text) && isStorable(text)).describe(`text of 1 to ${formatCount(length)} characters`);
+// Zod's refinements and transforms cost many times more than its patterns, so the usual id or date meets only a pattern.
+const labelUpTo = (length: number): z.ZodString =>
+    z
+        .string()
+        .max(length)
+        .regex(/^[^\0\ud800-\udfff]+$/u)
+        .describe(`text of 1 to ${formatCount(length)} characters`);
 
 const id = labelUpTo(MAX_ID_LENGTH);
-const instant = z.string().datetime({ offset: true }).transform(toStoredInstant).describe('a date and time with its zone, like 2030-01-31T09:00:00Z');
+const instant = z.union([z.string().regex(PLAIN_INSTANT), z.string().transform(toStoredInstant)]).describe('a date and time with its zone, like 2030-01-31T09:00:00Z');
 const flag = z.boolean().describe('true or false');
 const body = bodySchema.describe(`text of 1 to ${formatCount(MAX_BODY_CHARACTERS)} characters, none of them broken`);
 // Records are checked one by one, in batches.
@@ -50,7 +58,12 @@ export const backupSettingsSchema = z
     .transform(({ theme, hidePendingText, tutorialSeen }) => ({ theme: theme ?? undefined, hidePendingText: hidePendingText ?? false, tutorialSeen: tutorialSeen ?? false }));
 
 export const backupThreadSchema = z
-    .object({ id, senderName: senderNameSchema.describe(`text of up to ${MAX_NAME_CHARACTERS} characters`), createdAt: instant, lastDeliveredAt: instant.nullish() })
+    .object({
+        id,
+        senderName: senderNameSchema.describe(`text of up to ${MAX_NAME_CHARACTERS} characters, none of them broken`),
+        createdAt: instant,
+        lastDeliveredAt: instant.nullish()
+    })
     .transform(({ lastDeliveredAt, ...thread }): BackupThread => thread);
 
 export const backupMessageSchema = z
@@ -68,13 +81,21 @@ export const backupMessageSchema = z
         sealed: flag.nullish(),
         originKey: labelUpTo(MAX_KEY_LENGTH).nullish()
     })
-    .transform((message): Message => ({
-        ...message,
-        deliveredAt: message.status === 'delivered' ? (message.deliveredAt ?? message.deliverAt) : null,
-        routineId: message.routineId ?? null,
-        sealed: message.sealed ?? false,
-        originKey: message.originKey ?? null,
-        notificationId: null
+    // Spelled out, because a spread that adds keys makes objects that are several times slower to use.
+    .transform(({ id, threadId, body, deliverAt, status, deliveredAt, read, routineId, createdAt, updatedAt, sealed, originKey }): Message => ({
+        id,
+        threadId,
+        body,
+        deliverAt,
+        status,
+        deliveredAt: status === 'delivered' ? (deliveredAt ?? deliverAt) : null,
+        read,
+        notificationId: null,
+        routineId: routineId ?? null,
+        createdAt,
+        updatedAt,
+        sealed: sealed ?? false,
+        originKey: originKey ?? null
     }));
 
 export const backupRoutineSchema = z

@@ -7,3 +7,7 @@ export const useBackupStore = create<{ flow: BackupFlow | null }>(() => ({ flow:
 export function startBackup(flow: BackupFlow): void {
     useBackupStore.setState({ flow });
 }
+
+export function endBackup(): void {
+    useBackupStore.setState({ flow: null });
+}

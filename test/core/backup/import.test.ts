@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BACKUP_BATCH } from '@/constants/backup';
 import { scheduleMessage } from '@/services/composeService';

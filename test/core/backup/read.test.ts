@@ -22,6 +22,7 @@ test.each([
     ['nulls left out', withEachObject((entries) => entries.filter(([, value]) => value !== null))],
     ['dates without milliseconds', withEachDate((date) => date.replace('.000', ''))],
     ['dates without seconds', withEachDate((date) => date.replace(':00.000', ''))],
+    ['dates with a space for the T', withEachDate((date) => date.replace('T', ' '))],
     ['dates with microseconds', withEachDate((date) => date.replace('Z', '000+00:00'))],
     ['dates with an offset', withEachDate((date) => `${shifted(date, 5.5)}+05:30`)],
     ['dates with a compact offset', withEachDate((date) => `${shifted(date, -10)}.000-1000`)]
@@ -79,7 +80,7 @@ test.each([
     ['Message 2 (id m): “threadId” names a thread that is not in the file.', second({ threadId: 'gone' })],
     ['Message 2 (id first): “id” is already used by message 1.', second({ id: 'first', body: 'Other words' })],
     ['Message 1 is not an object with fields.', { messages: [null] }],
-    ['Thread 1 (id t): “senderName” must be text of up to 40 characters.', { threads: [thread({ senderName: 'n'.repeat(41) })] }],
+    ['Thread 1 (id t): “senderName” must be text of up to 40 characters, none of them broken.', { threads: [thread({ senderName: 'n'.repeat(41) })] }],
     ['Routine 1 (id r): “weekdays” must be a list of days, from 1 (Monday) to 7 (Sunday).', { routines: [routine({ weekdays: [0] })] }],
     ['Routine 1 (id r): “weekdays” must be a list of days, from 1 (Monday) to 7 (Sunday).', { routines: [routine({ weekdays: [] })] }],
     ['Routine 1 (id r): “timeOfDay” must be a 24-hour time, like 09:00.', { routines: [routine({ timeOfDay: '24:00' })] }],
