@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
+import { Navigation } from '@/app/navigation';
 import { onDemand } from '@/components/ui/onDemand';
 import { CrashBoundary, RecoveryScreen } from '@/components/ui/Recovery';
 import { Themed } from '@/components/ui/Themed';
@@ -9,10 +10,10 @@ import { useAppFonts } from '@/hooks/useAppFonts';
 import { useCoreQueryClient } from '@/hooks/useCoreQueryClient';
 import { DeviceContext, type RunningDevice, useDevice } from '@/hooks/useDevice';
 import { useForeground } from '@/hooks/useForeground';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useSettingsQuery } from '@/hooks/useSettings';
 import { StorageError } from '@/types/repository';
 import { ignore } from '@/utils/queue';
-import { Navigation } from '@/app/navigation';
 
 const Welcome = onDemand(() => import('@/app/onboarding/welcome'));
 
@@ -33,6 +34,8 @@ function Opened({ tutorialSeen, onLaunch }: LaunchProps & { tutorialSeen: boolea
 /** The splash stays up until the theme and the fonts are known. */
 function Opening({ onLaunch }: LaunchProps): ReactNode {
     const { data: settings, error, isFetched, refetch } = useSettingsQuery();
+    // Asked now, so that the first screen is not drawn again for the answer.
+    useReducedMotion();
     const isReady = useAppFonts() && isFetched;
     useEffect(() => {
         if (isReady) hideSplash();

@@ -1,3 +1,4 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
 
 import { App } from '@/app/root';
@@ -14,6 +15,7 @@ export function startApp(device: Device): { core: Core; Root: ComponentType } {
     const followLaunch = answerAlerts(core, (destination) => useTapStore.setState({ destination }));
     // The database opens while the screens' code loads.
     core.read(async () => {}).catch(ignore);
+    preventAutoHideAsync().catch(ignore);
 
     function Root(): ReactNode {
         return (

@@ -9,6 +9,7 @@ import { reconcileWhenDue } from '@/services/timerService';
 import { useBackupStore } from '@/stores/useBackupStore';
 import { useHoldStore } from '@/stores/useHoldStore';
 import { findThreadInView } from '@/stores/useTapStore';
+import { showToast } from '@/stores/useToastStore';
 import { ignore } from '@/utils/queue';
 
 /** While the app is in front: reconciles on arrival and at each due moment, and follows the device into a new time zone. */
@@ -29,7 +30,7 @@ export function useForeground(): void {
         });
         const stopTimer = reconcileWhenDue(core);
 
-        core.reconcile({ launched: launched.current }).catch(ignore);
+        core.reconcile({ launched: launched.current }).catch(() => showToast("Couldn't check for new notes. Make sure that your phone has free space.", true));
         if (!launched.current) void queryClient.invalidateQueries({ queryKey: [SYSTEM_QUERY] });
         launched.current = false;
 

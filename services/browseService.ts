@@ -26,6 +26,8 @@ export interface SearchHit {
     found?: MessageCursor;
 }
 
+const WHOLE_THREAD = { before: 'The whole thread', match: '', after: '' };
+
 /** Matching senders, then matching notes, as one paged list. */
 export async function search(reader: Reader, text: string, { offset, limit }: Page): Promise<SearchHit[]> {
     const needle = foldForSearch(text);
@@ -35,10 +37,8 @@ export async function search(reader: Reader, text: string, { offset, limit }: Pa
         return { ...excerpt, after: clipText(excerpt.after, SNIPPET_LENGTH) };
     };
 
-    const senders = (await reader.listThreads()).flatMap(({ id, senderName, lastDeliveredAt, snippet }) =>
-        lastDeliveredAt !== null && foldForSearch(senderName).includes(needle)
-            ? [{ id: `thread ${id}`, threadId: id, senderName, at: lastDeliveredAt, excerpt: excerptOf(snippet ?? '') }]
-            : []
+    const senders = (await reader.listThreads()).flatMap(({ id, senderName, lastDeliveredAt }) =>
+        lastDeliveredAt !== null && foldForSearch(senderName).includes(needle) ? [{ id: `thread ${id}`, threadId: id, senderName, at: lastDeliveredAt, excerpt: WHOLE_THREAD }] : []
     );
     const onPage = senders.slice(offset, offset + limit);
     const notes = await reader.searchDelivered(text, { offset: Math.max(0, offset - senders.length), limit: limit - onPage.length });

@@ -20,7 +20,3 @@ export function weekFrom(firstWeekday: Weekday): Weekday[] {
 export function toggleWeekday(weekdays: readonly Weekday[], toggled: Weekday): Weekday[] {
     return EVERY_DAY.filter((weekday) => weekdays.includes(weekday) !== (weekday === toggled));
 }
-
-export function describeWeekdays(weekdays: readonly Weekday[]): string {
-    return WEEKDAY_PRESETS.find((preset) => preset.weekdays.join() === weekdays.join())?.label ?? weekdays.map(weekdayName).join(', ');
-}

@@ -13,7 +13,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { PendingRow } from '@/services/browseService';
 import { accentOf } from '@/utils/accent';
 import { snippetOf } from '@/utils/snippet';
-import { formatCountdown, formatDay, formatMoment, formatTime } from '@/utils/time-labels';
+import { formatCountdown, formatDay, formatTime } from '@/utils/time-labels';
 
 const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -35,7 +35,6 @@ export const PendingCard = memo(function PendingCard({ row, onOpen, onDelete }: 
         <SwipeToDelete onSwiped={() => onDelete(row)}>
             <Card accent={accentOf(row.threadId)}>
                 <Touchable
-                    aria-label={`${text}, from ${row.senderName}, ${formatMoment(moment, now, habits)}, ${countdown.spoken}`}
                     accessibilityActions={SCREEN_READER_ACTIONS}
                     style={styles.row}
                     onAccessibilityAction={() => onDelete(row)}
@@ -68,6 +67,7 @@ export const PendingCard = memo(function PendingCard({ row, onOpen, onDelete }: 
                             <Badge
                                 icon="clock"
                                 text={countdown.short}
+                                spoken={countdown.spoken}
                             />
                         </View>
                         <View style={styles.preview}>

@@ -23,6 +23,7 @@ function TimeChip({ timing, ...face }: TimeChipProps): ReactNode {
     const chosen = useTiming();
     return (
         <Chip
+            faceStyle={styles.face}
             selected={isSameTiming(chosen.timing, timing)}
             onPress={() => chosen.change(timing)}
             {...face}
@@ -68,6 +69,8 @@ export function TimeInTextChip({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
     row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginVertical: -6 },
-    chips: { paddingHorizontal: GUTTER, gap: 6 },
+    chips: { paddingHorizontal: GUTTER, gap: 5 },
+    // Slim enough that the next chip shows at the edge of a phone, as a hint to scroll.
+    face: { paddingHorizontal: 8 },
     alone: { alignItems: 'flex-start', marginVertical: -5 }
 });

@@ -15,7 +15,7 @@ import { accentOf } from '@/utils/accent';
 import { nextOccurrence } from '@/utils/routine-occurrences';
 import { snippetOf } from '@/utils/snippet';
 import { formatMoment, formatTimeOfDay } from '@/utils/time-labels';
-import { describeWeekdays, weekdayName, weekFrom } from '@/utils/weekdays';
+import { weekdayName, weekFrom } from '@/utils/weekdays';
 
 interface RoutineCardProps {
     routine: WithSender<Routine>;
@@ -35,7 +35,6 @@ export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onToggle
     return (
         <Card accent={active ? accentOf(routine.threadId) : palette.outline}>
             <Touchable
-                aria-label={`${text}, from ${senderName}, ${describeWeekdays(weekdays)} at ${time}. ${next}`}
                 style={styles.body}
                 onPress={() => onOpen(routine)}
             >
@@ -69,6 +68,7 @@ export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onToggle
                                 <Badge
                                     key={weekday}
                                     text={weekdayName(weekday).slice(0, 3)}
+                                    spoken={weekdayName(weekday)}
                                     tone={active ? 'brand' : 'neutral'}
                                 />
                             )

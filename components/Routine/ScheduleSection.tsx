@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Choice';
 import { FormSection } from '@/components/ui/FormSection';
@@ -11,9 +11,12 @@ import { usePalette } from '@/hooks/usePalette';
 import type { RoutineForm } from '@/types/entities';
 import { toggleWeekday, WEEKDAY_PRESETS, weekdayName, weekFrom } from '@/utils/weekdays';
 
+const ONE_ROW_WIDTH = 388;
+
 export function ScheduleSection(): ReactNode {
     const palette = usePalette();
     const { DateTimePicker } = useDevice();
+    const fitsOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH;
     const { firstWeekday } = useLocalHabits();
     const { field: days, fieldState: daysState } = useController<RoutineForm, 'weekdays'>({ name: 'weekdays' });
     const { field: time, fieldState: timeState } = useController<RoutineForm, 'timeOfDay'>({ name: 'timeOfDay' });
@@ -34,7 +37,7 @@ export function ScheduleSection(): ReactNode {
                     />
                 ))}
             </View>
-            <View style={styles.chips}>
+            <View style={[styles.chips, fitsOneRow && styles.week]}>
                 {weekFrom(firstWeekday).map((weekday) => (
                     <Chip
                         key={weekday}
@@ -42,7 +45,8 @@ export function ScheduleSection(): ReactNode {
                         label={weekdayName(weekday).slice(0, 3)}
                         name={weekdayName(weekday)}
                         selected={days.value.includes(weekday)}
-                        style={styles.day}
+                        style={fitsOneRow ? styles.roundDay : styles.day}
+                        faceStyle={fitsOneRow && styles.roundFace}
                         onPress={() => days.onChange(toggleWeekday(days.value, weekday))}
                     />
                 ))}
@@ -63,5 +67,9 @@ const styles = StyleSheet.create({
     chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
     presets: { paddingBottom: 8, borderBottomWidth: 1 },
     preset: { flexGrow: 1 },
-    day: { minWidth: 58 }
+    day: { minWidth: '23%' },
+    // Seven full touch targets need a little of the card's padding.
+    week: { columnGap: 0, marginHorizontal: -7, justifyContent: 'space-between' },
+    roundDay: { alignItems: 'center' },
+    roundFace: { minWidth: 42, minHeight: 42, paddingHorizontal: 4, borderRadius: 21 }
 });

@@ -14,20 +14,20 @@ interface SearchResultProps {
 export const SearchResult = memo(function SearchResult({ hit, onOpen }: SearchResultProps): ReactNode {
     const palette = usePalette();
     const { before, match, after } = hit.excerpt;
-    const text = before + match + after;
+
     return (
         <SenderCard
             threadId={hit.threadId}
             senderName={hit.senderName}
             at={hit.at}
-            spokenText={text}
+
             onPress={() => onOpen(hit)}
         >
             <Text
                 variant="small"
                 color="textSoft"
                 numberOfLines={2}
-                style={scriptStyle(text)}
+                style={scriptStyle(before + match + after)}
             >
                 {before}
                 <Span style={{ color: palette.brandInk, backgroundColor: palette.brandTint }}>{match}</Span>

@@ -19,8 +19,7 @@ interface SenderCardProps {
     senderName: string;
     at: Instant;
     unreadCount?: number;
-    /** The words of `children`, for a screen reader. */
-    spokenText: string;
+
     children: ReactNode;
     /** A button for the top corner. */
     corner?: ReactNode;
@@ -28,13 +27,12 @@ interface SenderCardProps {
 }
 
 /** A few words from a thread, under who sent them and when. */
-export function SenderCard({ threadId, senderName, at, unreadCount = 0, spokenText, children, corner, onPress }: SenderCardProps): ReactNode {
+export function SenderCard({ threadId, senderName, at, unreadCount = 0, children, corner, onPress }: SenderCardProps): ReactNode {
     const palette = usePalette();
     const when = formatRecentMoment(new Date(at), useToday(), useLocalHabits());
     return (
         <Card accent={accentOf(threadId)}>
             <Touchable
-                aria-label={`${senderName}, ${unreadCount > 0 ? `${unreadCount} unread, ` : ''}${spokenText}, ${when}`}
                 style={styles.body}
                 onPress={onPress}
             >
@@ -63,6 +61,7 @@ export function SenderCard({ threadId, senderName, at, unreadCount = 0, spokenTe
                             <Text
                                 variant="tinyStrong"
                                 color="onBrand"
+                                spoken={`${unreadCount} unread`}
                             >
                                 {formatCount(unreadCount)}
                             </Text>

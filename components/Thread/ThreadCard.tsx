@@ -45,7 +45,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, onOpen, onToggleRea
                 senderName={senderName}
                 at={thread.lastDeliveredAt ?? thread.createdAt}
                 unreadCount={unreadCount}
-                spokenText={snippet}
+
                 corner={menu}
                 onPress={() => onOpen(thread)}
             >

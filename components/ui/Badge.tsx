@@ -9,11 +9,12 @@ import { usePalette } from '@/hooks/usePalette';
 
 interface BadgeProps {
     text: string;
+    spoken?: string;
     icon?: IconName;
     tone?: Tone;
 }
 
-export function Badge({ text, icon, tone = 'brand' }: BadgeProps): ReactNode {
+export function Badge({ text, spoken, icon, tone = 'brand' }: BadgeProps): ReactNode {
     const palette = usePalette();
     const { ink, tint } = TONES[tone];
     return (
@@ -28,6 +29,7 @@ export function Badge({ text, icon, tone = 'brand' }: BadgeProps): ReactNode {
             <Text
                 variant="caption"
                 color={ink}
+                spoken={spoken}
                 style={styles.text}
             >
                 {text}

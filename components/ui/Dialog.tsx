@@ -6,6 +6,7 @@ import { Button, type ButtonKind } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/metrics';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWrite } from '@/hooks/useWrite';
 import { hold } from '@/stores/useHoldStore';
 
@@ -28,6 +29,7 @@ interface DialogProps {
 /** Shows for as long as it is mounted. */
 export function Dialog({ title, message, children, actions, onDismiss }: DialogProps): ReactNode {
     useEffect(() => hold('overlays'), []);
+    useAnnouncement(title);
     return (
         <Portal>
             <KeyboardAvoidingView

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Menu as PaperMenu } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH_TARGET } from '@/constants/metrics';
 import { usePalette } from '@/hooks/usePalette';
@@ -33,23 +34,27 @@ function Menu({ anchor, items, onClose }: MenuProps): ReactNode {
         >
             <View role="menu">
                 {items.map(({ label, icon, destructive, onPress }) => (
-                    <PaperMenu.Item
+                    <Touchable
                         key={label}
-                        title={label}
-                        titleStyle={{ color: destructive ? palette.danger : palette.text }}
-                        containerStyle={styles.item}
-                        leadingIcon={() => (
-                            <Icon
-                                name={icon}
-                                size={18}
-                                color={destructive ? 'danger' : 'textSoft'}
-                            />
-                        )}
+                        role="menuitem"
+                        style={styles.item}
                         onPress={() => {
                             onClose();
                             onPress();
                         }}
-                    />
+                    >
+                        <Icon
+                            name={icon}
+                            size={18}
+                            color={destructive ? 'danger' : 'textSoft'}
+                        />
+                        <Text
+                            color={destructive ? 'danger' : 'text'}
+                            style={styles.label}
+                        >
+                            {label}
+                        </Text>
+                    </Touchable>
                 ))}
             </View>
         </PaperMenu>
@@ -90,6 +95,8 @@ export function MenuButton({ items, ...rest }: MenuButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    menu: { minWidth: 200, borderRadius: RADIUS.button, borderWidth: 1 },
-    item: { alignItems: 'center' }
+    menu: { width: 220, borderRadius: RADIUS.button, borderWidth: 1 },
+    // Paper's own items keep to one line, which large text outgrows.
+    item: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16 },
+    label: { flex: 1 }
 });

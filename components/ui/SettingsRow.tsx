@@ -55,8 +55,6 @@ export function SettingsRow({ onPress, ...face }: SettingsRowProps): ReactNode {
     }
     return (
         <Touchable
-            aria-label={face.label}
-            accessibilityHint={face.detail}
             style={styles.row}
             onPress={() => onPress()}
         >

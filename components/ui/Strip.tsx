@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, TOUCH_TARGET } from '@/constants/metrics';
+import { RADIUS } from '@/constants/metrics';
 import { type Tone, TONES } from '@/constants/palette';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
@@ -40,22 +40,25 @@ export function Strip({ icon, text, tone = 'brand', urgent = false, actions }: S
                     {text}
                 </Text>
             </View>
-            <View style={styles.actions}>
-                {actions?.map(({ label, onPress }) => (
-                    <Touchable
-                        key={label}
-                        style={styles.action}
-                        onPress={() => onPress()}
-                    >
-                        <Text
-                            variant="smallStrong"
-                            color={ink}
+            {actions && (
+                <View style={styles.actions}>
+                    {' '}
+                    {actions.map(({ label, onPress }) => (
+                        <Touchable
+                            key={label}
+                            style={styles.action}
+                            onPress={() => onPress()}
                         >
-                            {label}
-                        </Text>
-                    </Touchable>
-                ))}
-            </View>
+                            <Text
+                                variant="smallStrong"
+                                color={ink}
+                            >
+                                {label}
+                            </Text>
+                        </Touchable>
+                    ))}{' '}
+                </View>
+            )}
         </View>
     );
 }
@@ -72,9 +75,10 @@ export function ErrorStrip({ message }: { message: string | null | undefined }):
 }
 
 const styles = StyleSheet.create({
-    strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', borderRadius: RADIUS.button, paddingHorizontal: 8 },
-    news: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10, paddingHorizontal: 8 },
+    strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', borderRadius: RADIUS.button, padding: 8 },
+    news: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6, paddingHorizontal: 8 },
     text: { flexShrink: 1 },
-    actions: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+    // The touch targets reach into the padding, which keeps the strip slim.
+    actions: { marginVertical: -8, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
     action: { maxWidth: '100%', paddingHorizontal: 10 }
 });

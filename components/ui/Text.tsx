@@ -10,14 +10,17 @@ interface TextProps extends NativeTextProps {
     variant?: TextVariant;
     color?: ColorName;
     headingLevel?: 1 | 2;
+    /** What a screen reader says in place of shorthand. */
+    spoken?: string;
 }
 
-export function Text({ variant = 'body', color = 'text', headingLevel, style, ...rest }: TextProps): ReactNode {
+export function Text({ variant = 'body', color = 'text', headingLevel, spoken, style, ...rest }: TextProps): ReactNode {
     const palette = usePalette();
     return (
         <NativeText
             style={[TYPE_SCALE[variant], { color: palette[color] }, style]}
             {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+            {...(spoken !== undefined && { role: 'group', 'aria-label': spoken })}
             {...rest}
         />
     );
