@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type NavigationState, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +19,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useBackupStore } from '@/stores/useBackupStore';
 import { useHoldStore } from '@/stores/useHoldStore';
 import { useOfferStore } from '@/stores/useOfferStore';
+import { hideToast } from '@/stores/useToastStore';
 import type { StackParams, TabParams } from '@/types/navigation';
 
 // Already on for phones. Elsewhere, tabs that are not showing would stay in reach of the keyboard.
@@ -114,6 +115,10 @@ function WithOverlays({ children }: { children: ReactNode }): ReactNode {
     );
 }
 
+function uncoverBackButton(state: NavigationState | undefined): void {
+    if (state && state.index > 0) hideToast();
+}
+
 export function Navigation(): ReactNode {
     const dark = useIsDark();
     const { page } = usePalette();
@@ -130,6 +135,7 @@ export function Navigation(): ReactNode {
                 theme={theme}
                 documentTitle={{ enabled: false }}
                 onReady={() => setIsReady(true)}
+                onStateChange={uncoverBackButton}
             >
                 <Routes />
             </NavigationContainer>

@@ -20,9 +20,9 @@ const light = {
     warning: '#b45309',
     warningTint: '#fef6e4',
     backdrop: 'rgba(17, 17, 17, 0.45)',
+    pencil: '#dde3ea',
     // For illustrations.
     paper: '#ffffff',
-    pencil: '#dde3ea',
     leaf: '#1f9d57',
     sun: '#fbbf24'
 };

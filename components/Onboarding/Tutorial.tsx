@@ -122,7 +122,16 @@ export function Tutorial({ error, onSkip, onDone }: TutorialProps): ReactNode {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    masthead: { ...TUTORIAL_COLUMN, minHeight: TOUCH_TARGET, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+    masthead: {
+        ...TUTORIAL_COLUMN,
+        minHeight: TOUCH_TARGET,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        columnGap: 10
+    },
     logo: { width: 28, height: 28, borderRadius: 9, alignItems: 'center', justifyContent: 'center' },
     wordmark: { flexGrow: 1 },
     skip: { marginEnd: -18 },

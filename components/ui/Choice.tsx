@@ -83,7 +83,17 @@ export function Segments<Value extends string>({ label, options, value, onChange
 }
 
 const styles = StyleSheet.create({
-    face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: 8, paddingHorizontal: 11, borderRadius: RADIUS.chip, borderWidth: 1.5 },
+    face: {
+        marginVertical: 2,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 6,
+        paddingVertical: 8,
+        paddingHorizontal: 11,
+        borderRadius: RADIUS.chip,
+        borderWidth: 1.5
+    },
     label: { flexShrink: 1 },
     segments: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
     segment: { flexGrow: 1 },

@@ -29,7 +29,7 @@ function Menu({ anchor, items, onClose }: MenuProps): ReactNode {
         <PaperMenu
             visible
             anchor={anchor}
-            contentStyle={[styles.menu, { borderColor: palette.hairline }]}
+            contentStyle={[styles.menu, { borderColor: palette.pencil }]}
             onDismiss={onClose}
         >
             <View role="menu">

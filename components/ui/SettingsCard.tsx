@@ -9,7 +9,7 @@ import { GUTTER } from '@/constants/metrics';
 import { usePalette } from '@/hooks/usePalette';
 
 interface SettingsCardProps {
-    heading?: { title: string; icon: IconName };
+    heading?: { title: string; icon: IconName; detail?: string };
     /** Rows. Dividers go between them. */
     children: ReactNode;
 }
@@ -21,13 +21,22 @@ export function SettingsCard({ heading, children }: SettingsCardProps): ReactNod
             {heading && (
                 <View style={styles.heading}>
                     <IconTile icon={heading.icon} />
-                    <Text
-                        headingLevel={2}
-                        variant="strong"
-                        style={styles.title}
-                    >
-                        {heading.title}
-                    </Text>
+                    <View style={styles.title}>
+                        <Text
+                            headingLevel={2}
+                            variant="strong"
+                        >
+                            {heading.title}
+                        </Text>
+                        {heading.detail !== undefined && (
+                            <Text
+                                variant="caption"
+                                color="textMuted"
+                            >
+                                {heading.detail}
+                            </Text>
+                        )}
+                    </View>
                 </View>
             )}
             {Children.map(children, (row, index) => row && <View style={(heading || index > 0) && [styles.divided, { borderColor: palette.hairline }]}>{row}</View>)}
