@@ -61,7 +61,7 @@ export interface ThreadPage {
     newer: ThreadRange | null;
 }
 
-export function cursorOf({ deliverAt, createdAt, id }: MessageCursor): MessageCursor {
+function cursorOf({ deliverAt, createdAt, id }: MessageCursor): MessageCursor {
     return { deliverAt, createdAt, id };
 }
 
