@@ -14,5 +14,5 @@ const phone = (platform) => ({
 module.exports = {
     // With a cold cache, the first test to load a library also compiles it.
     testTimeout: 300_000,
-    projects: [{ displayName: 'core', testEnvironment: 'node', testMatch: ['<rootDir>/test/core/**/*.test.ts'], moduleNameMapper }, phone('ios'), phone('android')]
+    projects: [{ displayName: 'core', testEnvironment: 'node', testMatch: ['<rootDir>/test/{core,simulation}/**/*.test.ts'], moduleNameMapper }, phone('ios'), phone('android')]
 };
