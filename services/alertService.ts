@@ -76,18 +76,30 @@ function findNextDue({ pending, routines }: Upcoming, now: Date): Instant | null
     return [...occurrences, ...pending.slice(0, 1).map((message) => message.deliverAt)].sort()[0] ?? null;
 }
 
-/** The second half of a reconcile: makes the armed alerts match the database. */
-export function createAlertSync(scheduler: Scheduler, clock: Clock): (repository: Repository, now: Date, cue: AlertCue) => Promise<AlertReport> {
+interface AlertSync {
+    /** Takes in what a cue says about the armed alerts, which holds even if its job then fails. */
+    heed(cue: AlertCue): void;
+    /** The second half of a reconcile: makes the armed alerts match the database. */
+    sync(repository: Repository, now: Date, cue: AlertCue): Promise<AlertReport>;
+}
+
+export function createAlertSync(scheduler: Scheduler, clock: Clock): AlertSync {
     let knownConditions = '';
     // Android lists alerts that the system has dropped, so a listing counts only for what this process armed under today's conditions.
     const trusted = new Set<string>();
     // A dropped repeat that was left alone would never ring again, which is worse than missing one late ring.
     let repeatsMayBeDead = false;
 
-    return async (repository, now, cue) => {
+    const heed: AlertSync['heed'] = ({ shownId, launched }) => {
+        // A repeat that has rung is still listed under its first firing.
+        if (shownId) trusted.delete(shownId);
+        if (launched) repeatsMayBeDead = true;
+    };
+
+    const sync: AlertSync['sync'] = async (repository, now, cue) => {
         const [permission, exactAlarms, listed] = await Promise.all([scheduler.getPermission(), scheduler.getExactAlarmPermission(), scheduler.listScheduled()]);
         const conditions = [permission, exactAlarms, clock.zone()].join();
-        repeatsMayBeDead ||= cue.launched === true || (knownConditions !== '' && conditions !== knownConditions);
+        repeatsMayBeDead ||= knownConditions !== '' && conditions !== knownConditions;
         if (conditions !== knownConditions) trusted.clear();
         knownConditions = conditions;
 
@@ -102,9 +114,10 @@ export function createAlertSync(scheduler: Scheduler, clock: Clock): (repository
         const kept = [...unshown, ...runningTest];
         const plan = planAlerts({ ...upcoming, now, kept: [...kept, ...newTest], refillsItself: scheduler.wakesAppOnDelivery });
 
-        // iOS takes a repeat's wall-clock time from its start, so a start worked out in a stale zone would move it for good.
-        const frozen = clock.isZoneStale() ? plan.alerts.filter((alert) => alert.repeat && listed.some((other) => isSameAlert(alert, other))) : [];
-        const wanted = [...newTest, ...plan.alerts.filter((alert) => !frozen.includes(alert))];
+        // iOS takes a repeat's wall-clock time from its start. One worked out in a stale zone would move it, with nothing running later to put it back.
+        const onHold = clock.isZoneStale() && !scheduler.wakesAppOnDelivery ? plan.alerts.filter((alert) => alert.repeat) : [];
+        const frozen = onHold.filter((alert) => listed.some((other) => isSameAlert(alert, other)));
+        const wanted = [...newTest, ...plan.alerts.filter((alert) => !onHold.includes(alert))];
 
         const { armed, failed } = await armAlerts(scheduler, { listed, wanted, kept: [...kept, ...frozen], trusted });
         await storeHints(repository, upcoming, armed).catch(ignore);
@@ -119,4 +132,6 @@ export function createAlertSync(scheduler: Scheduler, clock: Clock): (repository
             nextDueAt: findNextDue(upcoming, now)
         };
     };
+
+    return { heed, sync };
 }

@@ -40,7 +40,7 @@ export interface Core extends Omit<CoreParts, 'openRepository'> {
 /** One per process: every write and every trigger goes through its queue. */
 export function createCore({ openRepository, scheduler, clock, newId }: CoreParts): Core {
     const queue = createQueue();
-    const syncAlerts = createAlertSync(scheduler, clock);
+    const alerts = createAlertSync(scheduler, clock);
     const listeners = new Set<(event: CoreEvent) => void>();
     const emit = (event: CoreEvent): void => listeners.forEach((listener) => listener(event));
 
@@ -64,7 +64,7 @@ export function createCore({ openRepository, scheduler, clock, newId }: CorePart
             if (delivered || isChange) emit({ kind: 'stored' });
 
             // The change is safe by now, so nothing here may make it look as if it failed.
-            const report = await syncAlerts(repository, now, cue).catch(() => null);
+            const report = await alerts.sync(repository, now, cue).catch(() => null);
             if (report) emit({ kind: 'armed', report });
             return { result, alertFailed: report?.failed ?? true };
         });
@@ -75,7 +75,10 @@ export function createCore({ openRepository, scheduler, clock, newId }: CorePart
         newId,
         enqueue,
         read: async (work) => (await open()).read(work),
-        reconcile: (cue) => run(async () => {}, false, cue),
+        reconcile: (cue = {}) => {
+            alerts.heed(cue);
+            return run(async () => {}, false, cue);
+        },
         apply: (change, needs) => run(change, true, needs),
         subscribe: (listener) => {
             listeners.add(listener);

@@ -66,13 +66,24 @@ describe('a repeat that is due but not yet shown', () => {
         expect(armedFor()).toEqual(['2026-06-08 09:00']);
     });
 
-    test('is armed by the next run if that failed at launch', async () => {
-        app.scheduler.failWhen = () => true;
-        await app.reopen();
-        app.scheduler.failWhen = () => false;
+    test.each([
+        ['scheduler', 'scheduleWeekly'],
+        ['repository', 'transaction']
+    ])('is armed by the next run if the %s failed at launch', async (part, method) => {
+        jest.spyOn(app[part], method).mockRejectedValueOnce(new Error('failed'));
+        await Promise.allSettled([app.reopen()]);
         await app.core.reconcile();
         expect(armedFor()).toEqual(['2026-06-08 09:00']);
     });
+});
+
+test('a repeat that rang under a wrong clock rings at its real time too, even if the run that followed failed', async () => {
+    await app.addRoutine({ weekdays: [2] });
+    jest.spyOn(app.repository, 'transaction').mockRejectedValueOnce(new Error('disk I/O error'));
+    await app.scheduler.advanceTo('2026-06-02T10:00');
+    await app.reconcileAt('2026-06-01T08:05');
+    await app.scheduler.advanceTo('2026-06-02T10:00');
+    expect([app.scheduler.rung.length, await app.deliveryTimes()]).toEqual([2, ['2026-06-02 09:00']]);
 });
 
 test.each([

@@ -107,8 +107,9 @@ describe('while Date is still in the zone that the device has left', () => {
         expect(await app.delivered()).toMatchObject([{ id: app.note.id }]);
     });
 
-    test('one-offs are armed afresh, and repeats are not armed from the old zone', async () => {
+    test('on iOS one-offs are armed afresh, and repeats are left to follow the wall clock', async () => {
         const app = await flyWest();
+        app.scheduler.wakesAppOnDelivery = false;
         await app.core.reconcile();
         await app.reconcileAt('2026-06-02T12:00');
         expect(app.scheduler.calls).toEqual([`schedule message:${app.note.id}`, `cancel message:${app.note.id}`]);
