@@ -1,9 +1,9 @@
-import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
 import { PALETTES } from '@/constants/palette';
+import { chromiumOptions } from '@/scripts/chromium';
 
 interface Picture {
     size: number;
@@ -27,7 +27,7 @@ const PICTURES: Record<string, Picture> = {
 
 async function renderArtwork(): Promise<void> {
     const mark = readFileSync('assets/mark.svg', 'utf8');
-    const browser = await chromium.launch({ executablePath: execSync('command -v chromium').toString().trim() });
+    const browser = await chromium.launch(chromiumOptions());
     try {
         const page = await browser.newPage();
         for (const [name, { size, scale, style = '' }] of Object.entries(PICTURES)) {

@@ -30,6 +30,10 @@ test('an alert makes a sound', async () => {
 });
 
 if (isAndroid) {
+    test("no bracket of the user's reaches the HTML parser", async () => {
+        expect((await ring('<b>')).shown.notification.body).toBe('&lt;b&gt;');
+    });
+
     test('an alert has our icon and its time, and rings on Android 7, which has no channels', async () => {
         expect((await ring('Hello')).shown.notification.android).toMatchObject({ smallIcon: 'notification_icon', showTimestamp: true, importance: 4, sound: 'default' });
     });
