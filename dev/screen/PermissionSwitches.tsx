@@ -7,8 +7,7 @@ const LABELS: [SettingsPage, string][] = [
     ['notifications', 'Allow notifications'],
     ['channel', 'Notes channel'],
     ['exactAlarms', 'Exact alarms'],
-    ['battery', 'Unrestricted battery'],
-    ['unusedApps', 'Keep active when unused']
+    ['battery', 'Unrestricted battery']
 ];
 
 interface PermissionSwitchesProps {
@@ -27,6 +26,11 @@ export function PermissionSwitches({ allowed, onChange }: PermissionSwitchesProp
                     onChange={(isOn) => onChange(setting, isOn)}
                 />
             ))}
+            <Switch
+                label="Pause app activity if unused"
+                isOn={!allowed.unusedApps}
+                onChange={(isOn) => onChange('unusedApps', !isOn)}
+            />
         </div>
     );
 }

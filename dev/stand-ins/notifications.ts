@@ -3,12 +3,14 @@ import { useOverlays } from '@/dev/phone/overlays';
 import { type ArmedAlert, changePhone, usePhoneState } from '@/dev/phone/state';
 import { clock } from '@/dev/stand-ins/clock';
 import { readRingChecks } from '@/dev/stand-ins/system-settings';
+import type { Instant } from '@/types/entities';
 import type { Alert, AlertEvent, AlertRef, Permission, ResendDelay, Scheduler } from '@/types/scheduler';
 import { nextOccurrence } from '@/utils/routine-occurrences';
 
 // The clock can be moved at any moment, so no sleep is long.
 const LONGEST_SLEEP_MS = 1000;
 
+const lastFiredAt = new Map<string, Instant>();
 let tellApp: ((event: AlertEvent) => Promise<void>) | undefined;
 let launchTap: AlertRef | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -26,6 +28,8 @@ function mayShowAlerts(): boolean {
 async function arm(at: Date, alert: Omit<Alert, 'fireAt'>): Promise<void> {
     if (usePhoneState.getState().failing.scheduling) throw new Error('Scheduling is set to fail');
     const fireAt = at.toISOString();
+    // A reconcile that read the clock before a jump asks again for what the jump has fired.
+    if (at <= clock.now() && lastFiredAt.get(alert.id) === fireAt) return;
     changePhone({ armed: soonestFirst([...armedWithout(alert.id), { alert: { ...alert, fireAt }, nextAt: fireAt }]) });
 }
 
@@ -42,6 +46,7 @@ export async function fireDueAlerts(): Promise<void> {
     const due = armed.filter(({ nextAt }) => Date.parse(nextAt) <= now.getTime());
     if (due.length === 0) return;
 
+    for (const { alert, nextAt } of due) lastFiredAt.set(alert.id, nextAt);
     changePhone({ armed: soonestFirst(armed.flatMap((entry) => (due.includes(entry) ? nextRound(entry.alert, now) : [entry]))) });
     if (!mayShowAlerts()) return;
 
