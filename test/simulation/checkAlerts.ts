@@ -42,7 +42,7 @@ export function checkStillMeant(model: Model, alarm: Alarm) {
 
 /** A late alert may be taken back only if its note was read, changed or deleted, or is over an hour old. */
 export function checkNotSwallowed(model: Model, { now }: World, alarm: Alarm) {
-    const isAwaited = now - alarm.dueAt <= 60 * MINUTE && unreadNotesOf(model, alarm).some(({ at }) => at === alarm.dueAt);
+    const isAwaited = now - alarm.dueAt <= 60 * MINUTE && unreadNotesOf(model, alarm).some(({ at, everRead }) => at === alarm.dueAt && !everRead);
     insist(!isAwaited, 'A due alert was taken back before it was shown', alarm);
 }
 

@@ -122,6 +122,18 @@ export const LIFE_EVENTS: Choices<unknown> = {
         make: (phone, { sign, by }) => shiftClock(phone, sign * by)
     },
     correctClock: { weight: 3, make: (phone) => shiftClock(phone, -phone.clockError) },
+    goOverPastDaysAgain: {
+        weight: 2,
+        fields: { days: fc.constantFrom(2, 9), first: fc.constantFrom('deleteReceived', 'deleteThread', 'timer'), thread: index },
+        make: async (phone, { days, first, thread }) => {
+            await phone.open();
+            await phone.turn(() => act(phone, [{ do: first, thread }]));
+            for (const by of [-days * DAY, (days - 1) * DAY, DAY]) {
+                await shiftClock(phone, by);
+                await phone.open();
+            }
+        }
+    },
     travel: {
         weight: 6,
         fields: { zone, dateFollows: fc.boolean() },

@@ -14,6 +14,7 @@ export interface Note {
     writtenAt: number;
     delivered?: boolean;
     read?: boolean;
+    everRead?: boolean;
     sealed?: boolean;
     routineId?: string;
     actionsAnswered?: Set<string>;
@@ -98,7 +99,7 @@ export class Model {
     }
 
     markRead(thread: Thread) {
-        for (const note of this.deliveredIn(thread)) note.read = true;
+        for (const note of this.deliveredIn(thread)) note.read = note.everRead = true;
     }
 
     markUnread(thread: Thread) {
