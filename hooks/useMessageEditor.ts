@@ -25,7 +25,7 @@ interface MessageEditor {
     remove(): Promise<void>;
 }
 
-export function useMessageEditor({ kind, messageId, values }: EditorStart, onRefused: () => void): MessageEditor {
+export function useMessageEditor({ kind, messageId, values }: EditorStart): MessageEditor {
     const { core } = useDevice();
     const navigation = useAppNavigation();
     const afterSave = useAfterSave();
@@ -38,7 +38,10 @@ export function useMessageEditor({ kind, messageId, values }: EditorStart, onRef
     const draft = useDraft(form, usesDraft);
 
     const editedId = kind === 'edit' ? messageId : null;
-    const hasArrived = useStored(['arrived', editedId], async (reader) => editedId !== null && (await findMessage(reader, editedId))?.status !== 'pending').data ?? false;
+    const hasLeftPending = useStored(['leftPending', editedId], async (reader) => editedId !== null && (await findMessage(reader, editedId))?.status !== 'pending').data ?? false;
+
+    const [isRemoving, setIsRemoving] = useState(false);
+    const hasArrived = hasLeftPending && !isRemoving;
 
     const finish = (): void => {
         isFinished.current = true;
@@ -52,22 +55,26 @@ export function useMessageEditor({ kind, messageId, values }: EditorStart, onRef
             return finish();
         }
         if (outcome.result.refused === 'past') form.setError('timing.mode', { message: PAST_TIME_MESSAGE });
-        onRefused();
     };
 
     const save = async (): Promise<void> => {
         if (isFinished.current) return;
         draft.pause();
         try {
-            await form.handleSubmit(submit, onRefused)();
+            await form.handleSubmit(submit)();
         } finally {
             if (!isFinished.current) draft.resume();
         }
     };
 
     const remove = async (): Promise<void> => {
-        if (editedId !== null) await deleteMessage(core, editedId);
-        finish();
+        setIsRemoving(true);
+        try {
+            if (editedId !== null) await deleteMessage(core, editedId);
+            finish();
+        } finally {
+            setIsRemoving(isFinished.current);
+        }
     };
 
     return { form, hasArrived, isKeptAsDraft: draft.isSafe, isFinished, error, save: () => writeOnce(save), remove };

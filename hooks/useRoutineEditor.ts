@@ -26,7 +26,7 @@ function toForm(source: WithSender<Routine> | null): RoutineForm {
 }
 
 /** Edits the source, or with `isCopy` starts from it a second routine in its thread. */
-export function useRoutineEditor(source: WithSender<Routine> | null, isCopy: boolean, onRefused: () => void): RoutineEditor {
+export function useRoutineEditor(source: WithSender<Routine> | null, isCopy: boolean): RoutineEditor {
     const { core, clock } = useDevice();
     const navigation = useAppNavigation();
     const afterSave = useAfterSave();
@@ -47,5 +47,5 @@ export function useRoutineEditor(source: WithSender<Routine> | null, isCopy: boo
         finish();
     };
 
-    return { form, isFinished, error, save: () => writeOnce(form.handleSubmit(submit, onRefused)), remove: () => deleteRoutine(core, id).then(finish) };
+    return { form, isFinished, error, save: () => writeOnce(form.handleSubmit(submit)), remove: () => deleteRoutine(core, id).then(finish) };
 }

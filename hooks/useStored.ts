@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { PAGE_SIZE } from '@/constants/metrics';
 import { useDevice } from '@/hooks/useDevice';
+import { usePageLoader } from '@/hooks/usePageLoader';
 import type { Page, Reader, Totals } from '@/types/repository';
 
 /** Queries under this key are read again whenever the database changes. */
@@ -29,13 +30,14 @@ export interface PagedList<Row> extends Loadable<Row[]> {
 
 export function useStoredPages<Row>(key: readonly unknown[], read: (reader: Reader, page: Page) => Promise<Row[]>): PagedList<Row> {
     const { core } = useDevice();
-    const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    const query = useInfiniteQuery({
         queryKey: [STORED_QUERY, ...key],
         queryFn: ({ pageParam }) => core.read((reader) => read(reader, { offset: pageParam, limit: PAGE_SIZE })),
         initialPageParam: 0,
         getNextPageParam: (rows, _pages, offset) => (rows.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
         placeholderData: keepPreviousData
     });
+    const { data, isError, refetch } = query;
     const rows = useMemo(() => data?.pages.flat(), [data]);
-    return { data: rows, isError, refetch, loadMore: () => hasNextPage && fetchNextPage({ cancelRefetch: false }) };
+    return { data: rows, isError, refetch, loadMore: usePageLoader(query, 'next') };
 }

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef } from 'react';
 
 import { useDevice } from '@/hooks/useDevice';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { usePageLoader } from '@/hooks/usePageLoader';
 import { type Loadable, STORED_QUERY } from '@/hooks/useStored';
 import { openingRange, readThreadPage } from '@/services/browseService';
 import { markThreadRead } from '@/services/threadService';
@@ -26,7 +27,7 @@ export function useThread(threadId: string, found: MessageCursor | undefined): T
         getNextPageParam: (page) => page.older,
         getPreviousPageParam: (page) => page.newer
     });
-    const { data, isError, refetch, hasNextPage, hasPreviousPage } = query;
+    const { data, isError, refetch } = query;
     const messages = useMemo(() => data && [...data.pages].reverse().flatMap((page) => page.messages), [data]);
 
     const isFocused = useIsFocused();
@@ -42,7 +43,7 @@ export function useThread(threadId: string, found: MessageCursor | undefined): T
         data: messages,
         isError,
         refetch,
-        loadOlder: () => hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
-        loadNewer: () => hasPreviousPage && query.fetchPreviousPage({ cancelRefetch: false })
+        loadOlder: usePageLoader(query, 'next'),
+        loadNewer: usePageLoader(query, 'previous')
     };
 }

@@ -4,18 +4,24 @@ import { ErrorStrip, Strip } from '@/components/ui/Strip';
 import { useLocalHabits } from '@/hooks/useLocalHabits';
 import { useNow } from '@/hooks/useNow';
 import { useTiming } from '@/hooks/useTiming';
-import { isFarEnoughAhead, resolveTiming } from '@/utils/delivery-time';
+import type { Timing } from '@/types/entities';
+import { isFarEnoughAhead, isSameTiming, resolveTiming } from '@/utils/delivery-time';
 import { formatMoment } from '@/utils/time-labels';
 
+interface ArrivalPreviewProps {
+    /** The time that the note already has, which stays good however near it is. */
+    scheduled: Timing | null;
+}
+
 /** It ticks by itself, so the pickers are not drawn again under the user's finger. */
-export function ArrivalPreview(): ReactNode {
+export function ArrivalPreview({ scheduled }: ArrivalPreviewProps): ReactNode {
     const now = useNow();
     const habits = useLocalHabits();
     const { timing, errors } = useTiming();
     const moment = resolveTiming(timing, now);
 
     if (errors?.mode) return <ErrorStrip message={errors.mode.message} />;
-    if (isFarEnoughAhead(moment, now))
+    if (isFarEnoughAhead(moment, now) || (scheduled && isSameTiming(timing, scheduled)))
         return (
             <Strip
                 icon="send"

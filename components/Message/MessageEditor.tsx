@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { ArrivalPreview } from '@/components/Message/ArrivalPreview';
@@ -8,7 +8,7 @@ import { ThreadSection } from '@/components/Message/ThreadSection';
 import { QuickTimes } from '@/components/Message/TimeChips';
 import { TimingSection } from '@/components/Message/TimingSection';
 import { ConfirmDialog } from '@/components/ui/Dialog';
-import { EditorFrame, type EditorFrameHandle } from '@/components/ui/EditorFrame';
+import { EditorFrame } from '@/components/ui/EditorFrame';
 import { Strip } from '@/components/ui/Strip';
 import { useMessageEditor } from '@/hooks/useMessageEditor';
 import type { EditorStart } from '@/services/editorService';
@@ -22,15 +22,13 @@ interface MessageEditorProps {
 }
 
 export function MessageEditor({ start, onDiscardDraft }: MessageEditorProps): ReactNode {
-    const frame = useRef<EditorFrameHandle>(null);
-    const editor = useMessageEditor(start, () => frame.current?.showErrors());
+    const editor = useMessageEditor(start);
     const { form, hasArrived, isKeptAsDraft } = editor;
     const [isDiscarding, setIsDiscarding] = useState(false);
 
     return (
         <FormProvider {...form}>
             <EditorFrame
-                ref={frame}
                 editor={editor}
                 title={TITLES[start.kind]}
                 saveLabel={hasArrived ? 'Schedule as new' : undefined}
@@ -54,7 +52,7 @@ export function MessageEditor({ start, onDiscardDraft }: MessageEditorProps): Re
                 )}
                 <PrivateBody start={start} />
                 <QuickTimes />
-                <ArrivalPreview />
+                <ArrivalPreview scheduled={start.kind === 'edit' && !hasArrived ? start.values.timing : null} />
                 <TimingSection />
                 <ThreadSection threads={start.threads} />
                 {!start.values.sealed && <SealSection />}

@@ -1,10 +1,10 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 
 import { BodySection } from '@/components/Message/BodySection';
 import { ScheduleSection } from '@/components/Routine/ScheduleSection';
 import { SenderNameField } from '@/components/Thread/SenderNameField';
-import { EditorFrame, type EditorFrameHandle } from '@/components/ui/EditorFrame';
+import { EditorFrame } from '@/components/ui/EditorFrame';
 import { FormSection } from '@/components/ui/FormSection';
 import { SettingsCard } from '@/components/ui/SettingsCard';
 import { SettingsRow, ToggleRow } from '@/components/ui/SettingsRow';
@@ -22,15 +22,14 @@ interface RoutineEditorProps {
 
 export function RoutineEditor({ title, source, isCopy }: RoutineEditorProps): ReactNode {
     const navigation = useAppNavigation();
-    const frame = useRef<EditorFrameHandle>(null);
-    const editor = useRoutineEditor(source, isCopy, () => frame.current?.showErrors());
+
+    const editor = useRoutineEditor(source, isCopy);
     const { form } = editor;
     const isStored = source !== null && !isCopy;
 
     return (
         <FormProvider {...form}>
             <EditorFrame
-                ref={frame}
                 editor={editor}
                 title={title}
                 deleteQuestion={isStored ? DELETE_QUESTION : undefined}

@@ -7,8 +7,8 @@ import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/metrics';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOverlay } from '@/hooks/useOverlay';
 import { useWrite } from '@/hooks/useWrite';
-import { hold } from '@/stores/useHoldStore';
 
 export interface DialogAction {
     label: string;
@@ -28,7 +28,7 @@ interface DialogProps {
 
 /** Shows for as long as it is mounted. */
 export function Dialog({ title, message, children, actions, onDismiss }: DialogProps): ReactNode {
-    useEffect(() => hold('overlays'), []);
+    useOverlay(onDismiss);
     useAnnouncement(title);
     return (
         <Portal>

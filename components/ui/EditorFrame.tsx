@@ -1,20 +1,15 @@
-import { type ReactNode, type Ref, type RefObject, useImperativeHandle, useRef, useState } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { type ReactNode, type RefObject, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
+import { FormFields } from '@/components/ui/FormFields';
 import { FormFooter } from '@/components/ui/FormFooter';
 import { IconButton } from '@/components/ui/IconButton';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { PushedHeader } from '@/components/ui/PushedHeader';
-import { CardStack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-export interface EditorFrameHandle {
-    showErrors(): void;
-}
-
 interface EditorFrameProps {
-    ref: Ref<EditorFrameHandle>;
     title: string;
     saveLabel?: string;
     /** The confirmation for Delete, where there is something to delete. */
@@ -24,18 +19,10 @@ interface EditorFrameProps {
     children: ReactNode;
 }
 
-export function EditorFrame({ ref, title, saveLabel, deleteQuestion, hasUnsavedChanges, editor, children }: EditorFrameProps): ReactNode {
+export function EditorFrame({ title, saveLabel, deleteQuestion, hasUnsavedChanges, editor, children }: EditorFrameProps): ReactNode {
     const { isFinished, error, save, remove } = editor;
     const navigation = useAppNavigation();
-    const fields = useRef<ScrollView>(null);
     const [isDeleting, setIsDeleting] = useState(false);
-
-    useImperativeHandle(ref, () => ({
-        showErrors: () => {
-            Keyboard.dismiss();
-            fields.current?.scrollTo({ y: 0, animated: false });
-        }
-    }));
 
     return (
         <Screen avoidsKeyboard>
@@ -52,7 +39,7 @@ export function EditorFrame({ ref, title, saveLabel, deleteQuestion, hasUnsavedC
                     )
                 }
             />
-            <CardStack ref={fields}>{children}</CardStack>
+            <FormFields>{children}</FormFields>
             <FormFooter
                 saveLabel={saveLabel}
                 error={error}

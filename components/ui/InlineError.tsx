@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useErrorRef } from '@/hooks/useErrorRef';
 
 interface InlineErrorProps {
     message: string | null | undefined;
 }
 
 export function InlineError({ message }: InlineErrorProps): ReactNode {
-    useAnnouncement(message);
+    const ref = useErrorRef(message);
     if (!message) return null;
     return (
         <Text
+            ref={ref}
             role="alert"
             variant="caption"
             color="danger"

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Menu as PaperMenu } from 'react-native-paper';
 
@@ -6,8 +6,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH_TARGET } from '@/constants/metrics';
+import { useOverlay } from '@/hooks/useOverlay';
 import { usePalette } from '@/hooks/usePalette';
-import { hold } from '@/stores/useHoldStore';
 
 export interface MenuItem {
     label: string;
@@ -24,7 +24,7 @@ interface MenuProps {
 
 function Menu({ anchor, items, onClose }: MenuProps): ReactNode {
     const palette = usePalette();
-    useEffect(() => hold('overlays'), []);
+    useOverlay(onClose);
     return (
         <PaperMenu
             visible

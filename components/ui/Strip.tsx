@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/metrics';
 import { type Tone, TONES } from '@/constants/palette';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useErrorRef } from '@/hooks/useErrorRef';
 import { usePalette } from '@/hooks/usePalette';
 
 interface StripProps {
@@ -22,7 +22,7 @@ interface StripProps {
 export function Strip({ icon, text, tone = 'brand', urgent = false, actions }: StripProps): ReactNode {
     const palette = usePalette();
     const { ink, tint } = TONES[tone];
-    useAnnouncement(urgent ? text : null);
+    const ref = useErrorRef(urgent ? text : null);
     return (
         <View style={[styles.strip, { backgroundColor: palette[tint] }]}>
             <View style={styles.news}>
@@ -33,6 +33,7 @@ export function Strip({ icon, text, tone = 'brand', urgent = false, actions }: S
                 />
                 <Text
                     key={tone}
+                    ref={ref}
                     role={urgent ? 'alert' : undefined}
                     variant="small"
                     style={styles.text}

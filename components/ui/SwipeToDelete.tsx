@@ -3,6 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/Icon';
+import { IsSwipingContext } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/metrics';
 import { usePalette } from '@/hooks/usePalette';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -29,7 +30,8 @@ export function SwipeToDelete({ children, onSwiped }: SwipeToDeleteProps): React
         .onStart(() => setIsMoving(true))
         .onUpdate(({ translationX }) => offset.setValue(translationX))
         .onEnd(({ translationX }, completed) => {
-            Animated.timing(offset, { toValue: 0, duration: reducedMotion ? 0 : 180, useNativeDriver: false }).start(() => setIsMoving(false));
+            // Never instant, so the swipe outlasts the release.
+            Animated.timing(offset, { toValue: 0, duration: reducedMotion ? 1 : 180, useNativeDriver: false }).start(() => setIsMoving(false));
             if (completed && Math.abs(translationX) >= DISTANCE_TO_ASK) onSwiped();
         });
 
@@ -52,14 +54,14 @@ export function SwipeToDelete({ children, onSwiped }: SwipeToDeleteProps): React
                         {bin}
                     </View>
                 )}
-                <Animated.View style={[isMoving && styles.moving, { transform: [{ translateX: offset }] }]}>{children}</Animated.View>
+                <Animated.View style={{ transform: [{ translateX: offset }] }}>
+                    <IsSwipingContext value={isMoving}>{children}</IsSwipingContext>
+                </Animated.View>
             </View>
         </GestureDetector>
     );
 }
 
 const styles = StyleSheet.create({
-    behind: { position: 'absolute', inset: 0, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 24, borderRadius: RADIUS.card },
-    // Letting go of a swipe is not a tap on the row.
-    moving: { pointerEvents: 'none' }
+    behind: { position: 'absolute', inset: 0, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 24, borderRadius: RADIUS.card }
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { I18nManager, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/palette';
@@ -7,6 +7,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { isRightToLeft, needsSystemFont } from '@/utils/script';
 
 interface TextProps extends NativeTextProps {
+    ref?: Ref<NativeText>;
     variant?: TextVariant;
     color?: ColorName;
     headingLevel?: 1 | 2;

@@ -21,6 +21,8 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, labelHidden = false, error, invalid = error !== undefined, frameStyle, style, ...rest }: TextFieldProps): ReactNode {
     const palette = usePalette();
     const [focused, setFocused] = useState(false);
+    // The cursor starts after any text that is already there, and is then the user's.
+    const [selection, setSelection] = useState<TextInputProps['selection']>({ start: rest.value.length });
     const borderColor = invalid ? palette.danger : focused ? palette.brandInk : palette.outline;
     return (
         <View style={[styles.frame, frameStyle]}>
@@ -39,6 +41,8 @@ export function TextField({ label, labelHidden = false, error, invalid = error !
                 placeholderTextColor={palette.textMuted}
                 selectionColor={palette.brand}
                 style={[styles.input, scriptStyle(rest.value), { color: palette.text, backgroundColor: palette.field, borderColor }, style]}
+                selection={rest.autoFocus ? selection : undefined}
+                onLayout={() => setSelection(undefined)}
                 onFocus={() => setFocused(true)}
                 onBlur={() => setFocused(false)}
                 {...rest}

@@ -5,6 +5,10 @@
     min-width: 0;
     min-height: 0;
     isolation: isolate;
+    /* A phone's scroll bars take no room. */
+    & * {
+        scrollbar-width: none;
+    }
 }
 
 /* The margins give back what the padding takes: a 48 px target in the space of one line. */
@@ -143,4 +147,10 @@
         border-radius: 2px;
         background: var(--outline);
     }
+}
+
+/* A phone keeps a covered screen laid out. Taken out of the layout, its list would lose its place. */
+.app [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
 }
