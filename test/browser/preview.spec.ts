@@ -142,6 +142,19 @@ test('a reload is never taken for a second tab', async ({ app, page }) => {
     }
 });
 
+test('a page waits for files that the last one has not let go of yet', async ({ app, page, context }) => {
+    // With no lock, this page is like a worker that has outlived its own.
+    await page.addInitScript('navigator.locks.request = (name, options, granted) => granted({ name })');
+    await app.launch();
+    const nextPage = await context.newPage();
+
+    await nextPage.goto('/');
+    await nextPage.waitForFunction(() => sessionStorage.length > 0);
+    await page.close();
+
+    await expect(new App(nextPage).heading('Inbox')).toBeVisible();
+});
+
 test('the page is dark before the app has loaded, if Dark was chosen', async ({ app, page }) => {
     await app.launch({ settings: { theme: 'dark' } });
     await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');

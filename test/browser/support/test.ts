@@ -13,6 +13,7 @@ export const fromStart = (milliseconds: number) => new Date(START.getTime() + mi
 
 export const test = base.extend<{ startTime: Date; app: App; phone: Phone }, { site: Site }>({
     site: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
         async ({}, provide) => {
             const site = await serveSite();
             await provide(site);
