@@ -4,10 +4,13 @@ import { deliverEverythingDue } from '@/services/deliveryService';
 import type { Core, Outcome } from '@/services/reconcileService';
 import { askAfterFirstSave } from '@/services/settingsService';
 import type { Backup, ImportSummary } from '@/types/backup';
+import type { Message } from '@/types/entities';
 import type { Reader, Writer } from '@/types/repository';
 import { startMessageMerge } from '@/utils/backup-messages';
 import { type ImportPlan, planImport, summarizePlan, toWrite } from '@/utils/backup-plan';
 import { ignore } from '@/utils/queue';
+
+const byDeliveryTime = (first: Message, second: Message): number => (first.deliverAt < second.deliverAt ? -1 : Number(first.deliverAt > second.deliverAt));
 
 async function compare(reader: Reader, backup: Backup): Promise<ImportPlan> {
     const stored = { threads: await reader.listThreads(), routines: await reader.listRoutines(), settings: await reader.getSettings() };
@@ -20,7 +23,8 @@ async function compare(reader: Reader, backup: Backup): Promise<ImportPlan> {
 async function write(store: Writer, plan: ImportPlan, onProgress: (fraction: number) => void): Promise<void> {
     await store.putThreads(toWrite(plan.threads));
     await store.putRoutines(toWrite(plan.routines));
-    const messages = toWrite(plan.messages);
+    // In time order each index grows at its end. In id order every batch would rewrite pages all over the database.
+    const messages = toWrite(plan.messages).sort(byDeliveryTime);
     for (let start = 0; start < messages.length; start += BACKUP_BATCH) {
         await store.putMessages(messages.slice(start, start + BACKUP_BATCH));
         onProgress(Math.min(1, (start + BACKUP_BATCH) / messages.length));

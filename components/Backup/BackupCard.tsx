@@ -15,15 +15,18 @@ export function BackupCard(): ReactNode {
     return (
         <SettingsCard heading={{ title: 'Backup', icon: 'archive' }}>
             <SettingsRow
+                icon="clock"
+                label="Last backup"
+                detail={lastBackupAt ? formatMoment(new Date(lastBackupAt), now, habits) : 'None made on this phone yet'}
+            />
+            <SettingsRow
                 icon="upload"
                 label="Export backup"
-                detail={lastBackupAt ? `Last backup: ${formatMoment(new Date(lastBackupAt), now, habits)}` : 'No backup made on this phone yet'}
                 onPress={() => startBackup('export')}
             />
             <SettingsRow
                 icon="download"
                 label="Import backup"
-                detail="Adds to what is here"
                 onPress={() => startBackup('import')}
             />
         </SettingsCard>

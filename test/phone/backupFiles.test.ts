@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -11,7 +10,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const isIos = Platform.OS === 'ios';
 const shareSheet = jest.mocked(shareAsync);
-const picker = jest.spyOn(requireNativeModule('FileSystem'), 'pickFileAsync');
+const picker = jest.spyOn(File, 'pickFileAsync');
 
 const filesIn = (folder: Directory): File[] => folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : [entry]));
 const copies = () => filesIn(Paths.cache).map((file) => file.textSync());
@@ -20,7 +19,7 @@ const copies = () => filesIn(Paths.cache).map((file) => file.textSync());
 function choose(content: string | Uint8Array) {
     const chosen = new File(Paths.document, 'from mail.txt');
     chosen.write(content);
-    picker.mockResolvedValue({ uri: chosen.uri });
+    picker.mockResolvedValue({ result: new File(chosen.uri), canceled: false });
     return chosen;
 }
 
@@ -70,7 +69,7 @@ test('a copy left by an app that died with the sheet open is removed, and nothin
 });
 
 test('any type of file can be picked, and backing out is no error', async () => {
-    picker.mockRejectedValue(new Error('The file picker was cancelled by the user'));
+    picker.mockResolvedValue({ result: null, canceled: true });
     expect(await backupFiles.pick()).toBeNull();
     expect(picker).toHaveBeenLastCalledWith({ mimeTypes: ['*/*'] });
 });
