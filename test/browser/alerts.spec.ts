@@ -77,7 +77,7 @@ test('when scheduling fails the note is kept, the error takes the place of the t
     expect(await toasts()).toEqual(["Couldn't set the alert; it will still appear in your Inbox."]);
 });
 
-test('the first note more than 60 days out offers the switch for unused apps, and no other does', async ({ app, page }) => {
+test('the first note more than 60 days out offers the switch for unused apps, and no other does', async ({ app }) => {
     const offer = app.text('Android silences apps left unused');
     await app.launch();
     await app.compose('Just within', { days: 60 });
@@ -88,7 +88,6 @@ test('the first note more than 60 days out offers the switch for unused apps, an
     await app.button('Open the switch').click();
     await flipSystemSwitch(app, 'Pause app activity if unused');
 
-    await page.reload();
     await app.compose('Further still', { days: 90 });
     await expect(offer).toHaveCount(0);
 });

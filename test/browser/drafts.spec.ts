@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@/constants/limits';
 import type { App } from '@/test/browser/support/app';
+import { tapNotification } from '@/test/browser/support/gestures';
 import { COACH, DIARY, note } from '@/test/browser/support/seeds';
 import { expect, test } from '@/test/browser/support/test';
 
@@ -32,7 +33,7 @@ test('text, thread and time survive Back, a tapped notification and a killed pro
     await expectRestored(app);
 
     await phone.jump(HOUR_MS);
-    await phone.tap((await phone.tray())[0]!.id);
+    await tapNotification(phone, 'Lunch');
     await expect(app.heading('Diary')).toBeVisible();
     await app.button('Back').click();
     await expectRestored(app);
@@ -52,7 +53,7 @@ test('typing carries on from the end of a restored draft, and Discard clears it 
     await expectRestored(app);
     await expect(app.field('Message')).toBeFocused();
     await page.keyboard.type('of it');
-    await expect.soft(app.field('Message')).toHaveValue(`${BODY}of it`);
+    await expect(app.field('Message')).toHaveValue(`${BODY}of it`);
 
     await app.button('Discard').click();
     await app.confirm('Discard');

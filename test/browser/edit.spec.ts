@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@/constants/limits';
+import { tapNotification } from '@/test/browser/support/gestures';
 import { COACH, DIARY, note } from '@/test/browser/support/seeds';
 import { expect, fromStart, test } from '@/test/browser/support/test';
 
@@ -72,13 +73,26 @@ test('a note that arrives under its editor keeps the typing, which can be schedu
     await expect(app.row('Water the plnats')).toHaveAccessibleName(/^Diary .*\b1 unread/);
 });
 
-test('a tapped notification opens its thread over the edit, and Back finds the typing still there', async ({ app, phone }) => {
-    await phone.load({ messages: [note('Time for a break', HOUR_MS / 2, { threadId: COACH.id })] });
-    await phone.jump(HOUR_MS / 2);
-    await phone.tap((await phone.tray())[0]!.id);
-    await expect(app.heading('Coach')).toBeVisible();
+test.describe('when a tapped notification opens its thread over the edit', () => {
+    test.beforeEach(async ({ app, phone }) => {
+        await phone.load({ messages: [note('Time for a break', HOUR_MS / 2, { threadId: COACH.id })] });
+        await phone.jump(HOUR_MS / 2);
+        await tapNotification(phone, 'Time for a break');
+        await expect(app.heading('Coach')).toBeVisible();
+    });
 
-    await app.button('Back').click();
+    test('Back finds the typing still there', async ({ app }) => {
+        await app.button('Back').click();
 
-    await expect(app.field('Message')).toHaveValue('Water the plants');
+        await expect(app.field('Message')).toHaveValue('Water the plants');
+    });
+
+    test('saving another note from that thread leads back to the typing', async ({ app, phone }) => {
+        await app.button('Schedule another in this thread').click();
+        await app.field('Message').fill('Back to work');
+        await app.button('Save').click();
+
+        await expect(app.field('Message')).toHaveValue('Water the plants');
+        expect(await phone.scheduled()).toMatchObject([...AS_SAVED, { body: 'Back to work' }]);
+    });
 });

@@ -1,6 +1,6 @@
 import { EVERY_DAY } from '@/constants/defaults';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/limits';
-import { scrollTo } from '@/test/browser/support/gestures';
+import { scrollTo, tapNotification } from '@/test/browser/support/gestures';
 import { COACH, DIARY, note, routine, upTo } from '@/test/browser/support/seeds';
 import { expect, test } from '@/test/browser/support/test';
 
@@ -93,7 +93,7 @@ test("deleting a routine's thread gives it a fresh one with the same name from i
 
     await phone.jump(2 * HOUR_MS);
     await expect(app.row('Breathe')).toHaveAccessibleName(/^Diary .*\b1 unread/);
-    await phone.tap((await phone.tray())[0]!.id);
+    await tapNotification(phone, 'Breathe');
     await expect(app.heading('Diary')).toBeVisible();
     await expect(app.row(/Old news|Breathe/)).toHaveText([/Breathe/]);
 });

@@ -1,6 +1,6 @@
 import { EVERY_DAY } from '@/constants/defaults';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/limits';
-import { scrollTo } from '@/test/browser/support/gestures';
+import { scrollTo, swipeByFinger } from '@/test/browser/support/gestures';
 import { COACH, DIARY, note, routine, upTo } from '@/test/browser/support/seeds';
 import { expect, test } from '@/test/browser/support/test';
 
@@ -21,7 +21,7 @@ test('lists one-off notes soonest first, with a countdown that runs until each l
     await expect(app.text('2 on the way')).toBeVisible();
 });
 
-test('a swipe asks first and opens nothing, and deletes only its own row', async ({ app, phone }) => {
+test('a swipe by mouse or finger asks first and opens nothing, and deletes only its own row', async ({ app, phone }) => {
     await app.launch({ threads: [DIARY], messages: [note('Keep', HOUR_MS), note('Drop', DAY_MS)] });
     await app.openTab('Pending');
     await app.swipe(app.row('Keep'));
@@ -29,7 +29,7 @@ test('a swipe asks first and opens nothing, and deletes only its own row', async
     await expect(app.heading('Pending')).toBeVisible();
     await expect(app.row('Keep')).toBeInViewport({ ratio: 1 });
 
-    await app.swipe(app.row('Drop'));
+    await swipeByFinger(app.row('Drop'));
     await app.confirm('Delete');
 
     await expect(app.row('Diary')).toHaveText([/Keep/]);
@@ -38,7 +38,7 @@ test('a swipe asks first and opens nothing, and deletes only its own row', async
     await expect(app.heading('Edit message')).toBeVisible();
 });
 
-test('a long list pages to its last note, and keeps its place after a delete', async ({ app }) => {
+test('a long list pages to its last note, and keeps its place after a delete and a visit to another tab', async ({ app }) => {
     await app.launch({ threads: [DIARY], messages: upTo(70).map((number) => note(`Plan ${number}.`, number * HOUR_MS)) });
     await app.openTab('Pending');
     await expect(app.row('Plan 1.')).toBeInViewport();
@@ -50,5 +50,9 @@ test('a long list pages to its last note, and keeps its place after a delete', a
 
     await expect(app.text('69 on the way')).toBeVisible();
     await expect(app.row('Plan 68.')).toHaveCount(0);
+    await expect(app.row('Plan 69.')).toBeInViewport();
+    await app.openTab('Routines');
+    await expect(app.text('No routines yet')).toBeVisible();
+    await app.openTab('Pending');
     await expect(app.row('Plan 69.')).toBeInViewport();
 });

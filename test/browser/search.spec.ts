@@ -11,12 +11,12 @@ test('finds delivered notes and senders as you type, ignoring case and accents, 
         messages: [...bodies.map((body) => note(body, -DAY_MS)), note('Another cafe', DAY_MS), note('Be kind', -HOUR_MS, { threadId: 'named' })]
     });
     await app.button('Search').click();
-    await expect(app.field('Search')).toBeFocused();
+    await expect(app.control('textbox', 'Search')).toBeFocused();
     await page.keyboard.type('cafe');
     await expect(results).toHaveText([/Meet at the Café/]);
 
     for (const [typed, found] of Object.entries({ привет: /Привет/, ΚΑΛΗΜΕΡΑ: /Καλημέρα/, '100%': /100% today/, my_file: /my_file/, ' naive ': /Naïve Me/ })) {
-        await app.field('Search').fill(typed);
+        await app.control('textbox', 'Search').fill(typed);
         await expect(results).toHaveText([found]);
     }
     await results.click();
@@ -24,7 +24,7 @@ test('finds delivered notes and senders as you type, ignoring case and accents, 
     await app.button('Back').click();
     await expect(results).toHaveText([/Naïve/]);
 
-    await app.field('Search').fill('another');
+    await app.control('textbox', 'Search').fill('another');
     await expect(app.text('Nothing found')).toBeVisible();
 });
 
@@ -44,13 +44,20 @@ test.describe('in years of notes', () => {
 
         await scrollTo(app.row('Entry 1.'), 'up');
         await scrollTo(app.row('Entry 110.'), 'down');
+
+        await app.button('Schedule another in this thread').click();
+        await app.button('Cancel').click();
+        await expect(app.row('Entry 110.')).toBeInViewport();
     });
 
-    test('results come newest first, a page at a time', async ({ app }) => {
+    test('results come newest first, a page at a time, and a new search starts at the top', async ({ app }) => {
         await app.control('textbox', 'Search').fill('entry');
 
         await expect(app.row('Entry').first()).toContainText('Entry 1000.');
         await expect(app.row('Entry 935.')).toHaveCount(0);
         await scrollTo(app.row('Entry 935.'), 'down');
+
+        await app.control('textbox', 'Search').fill('entry 7');
+        await expect(app.row('Entry 799.')).toBeInViewport();
     });
 });

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@/constants/limits';
-import { holdAndChoose } from '@/test/browser/support/gestures';
+import { holdAndChoose, tapNotification } from '@/test/browser/support/gestures';
 import { COACH, DIARY, note, routine } from '@/test/browser/support/seeds';
 import { expect, test } from '@/test/browser/support/test';
 
@@ -9,13 +9,13 @@ test.beforeEach(async ({ app, phone }) => {
     await phone.jump(2 * HOUR_MS);
 });
 
-test('a tap opens its thread from closed or over another thread, and the launching tap is followed once', async ({ app, phone }) => {
+test('a tap opens its thread from closed or over another thread and its dialog, and the launching tap is followed once', async ({ app, phone }) => {
     await phone.notification('Lunch').click();
     await expect(app.heading('Diary')).toBeVisible();
     await expect.poll(phone.tray).toMatchObject([{ body: 'Stretch' }]);
 
     await holdAndChoose(app.row('Lunch'), 'Delete');
-    await phone.tap((await phone.tray())[0]!.id);
+    await tapNotification(phone, 'Stretch');
     await expect(app.heading('Coach')).toBeVisible();
     await app.button('Back').click();
     await expect(app.text('All caught up')).toBeVisible();
@@ -33,7 +33,7 @@ test('a tap reaches its thread although a dialog was left open on a tab', async 
     await app.swipe(app.row('Stretch'));
     await expect(page.getByRole('dialog')).toBeVisible();
 
-    await phone.tap((await phone.tray())[0]!.id);
+    await tapNotification(phone, 'Lunch');
 
     await expect(app.heading('Diary')).toBeVisible();
     await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -46,7 +46,7 @@ test('a tap that names a deleted routine opens the thread that it left', async (
     await app.button('Delete').click();
     await app.confirm('Delete');
 
-    await phone.tap((await phone.tray())[1]!.id);
+    await tapNotification(phone, 'Stretch');
 
     await expect(app.heading('Coach')).toBeVisible();
     await expect(app.row('Stretch')).toBeVisible();
@@ -63,7 +63,7 @@ test('a tap that names a deleted thread opens the Inbox, and rebuilds nothing fr
     await page.evaluate((state) => void Object.assign(localStorage, state), systemState);
     await page.reload();
     await app.openTab('Settings');
-    await phone.tap((await phone.tray())[0]!.id);
+    await tapNotification(phone, 'Lunch');
 
     await expect(app.heading('Inbox')).toBeVisible();
     await expect(app.row(/Lunch|Stretch/)).toHaveText([/Stretch/]);

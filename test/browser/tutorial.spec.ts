@@ -1,24 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { DAY_MS, HOUR_MS } from '@/constants/limits';
+import { swipeByFinger } from '@/test/browser/support/gestures';
 import { DIARY, note, routine } from '@/test/browser/support/seeds';
 import { expect, test } from '@/test/browser/support/test';
-
-/** With a finger: the cards do not follow a mouse. */
-async function swipeCard(page: Page, fromX: number, toX: number) {
-    const browser = await page.context().newCDPSession(page);
-    const steps = 10;
-    for (let step = 0; step <= steps; step++) {
-        await browser.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints: [{ x: fromX + ((toX - fromX) * step) / steps, y: 300 }] });
-    }
-    await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
 
 test('four cards move by swipe or by Next, the last asks for permission, and Done is remembered', async ({ app, page }) => {
     const expectCard = (headline: string) => expect(app.heading(headline)).toBeInViewport({ ratio: 1 });
     await page.goto('/');
     await expectCard('Write to your future self');
-    await swipeCard(page, 360, 30);
+    await swipeByFinger(app.heading('Write to your future self'));
     await expectCard('Choose when it arrives');
     await app.button('Next').click();
     await expectCard('Make it a routine');
@@ -33,10 +22,15 @@ test('four cards move by swipe or by Next, the last asks for permission, and Don
     await expect(app.text('Notifications are on')).toBeVisible();
 });
 
-test('refusing permission does not block Done', async ({ app, phone, page }) => {
+test('Done says when it could not be saved, but a refused permission never blocks it', async ({ app, phone, page }) => {
     await page.goto('/');
     await phone.setAllowed('notifications', false);
+    await phone.setFailing('writes', true);
     await app.finishTutorial();
+    await expect(page.getByRole('alert')).toContainText("Couldn't save");
+
+    await phone.setFailing('writes', false);
+    await app.button('Done').click();
 
     await app.openTab('Pending');
     await expect(app.button('Open system settings')).toBeVisible();
