@@ -39,9 +39,10 @@ export function withOrderedWrites(store: TriggerStore): TriggerStore {
     };
 
     const write = async (id: string, row: Alert | null): Promise<void> => {
-        await landed(id);
+        // A delivery never brings a removed row back, and every one-off is removed as it is shown.
+        if (row || writes.get(id)?.row) await landed(id);
         await (row ? store.put(row) : store.remove(id));
-        writes.set(id, { row, landsBy: performance.now() + WRITE_LANDS_WITHIN_MS });
+        writes.set(id, { row, landsBy: Math.max(performance.now() + WRITE_LANDS_WITHIN_MS, writes.get(id)?.landsBy ?? 0) });
     };
 
     return {

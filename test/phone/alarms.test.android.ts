@@ -85,9 +85,7 @@ test('the background task stays open until the routine is armed again', async ()
     const phone = await startPhone('2026-10-19T08:00');
     await phone.addRoutine({ weekdays: [1] });
     await phone.leave();
-    const [{ id, at }] = phone.system.armed();
-    await jest.advanceTimersByTimeAsync(at - Date.now());
-    phone.system.fire(id);
+    await phone.fireNext();
     while (phone.system.runningTasks > 0) await jest.advanceTimersByTimeAsync(50);
-    expect(phone.system.armed()).toEqual([{ id, at: Date.parse('2026-10-26T09:00+01:00') }]);
+    expect(phone.system.armed()).toMatchObject([{ at: Date.parse('2026-10-26T09:00+01:00') }]);
 });

@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@/constants/limits';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/limits';
 import { editMessage } from '@/services/composeService';
 import { deleteMessage } from '@/services/messageService';
-import { setRoutineActive } from '@/services/routineService';
+import { saveRoutine, setRoutineActive } from '@/services/routineService';
 import { deleteAllData } from '@/services/settingsService';
 import { startPhone } from '@/test/phone/support/phone';
-import { inMinutes, messageForm } from '@/test/support/forms';
+import { inMinutes, messageForm, routineForm } from '@/test/support/forms';
 
 // Each change follows the last with no time between, which is when Android's database writes overtake each other.
 
@@ -24,6 +24,38 @@ test('saving notes and routines never pauses', async () => {
     await phone.addRoutine();
     expect(Date.now()).toBe(start);
     expect(await textsAfterReboot(phone)).toEqual(['One', 'Two', 'Stretch']);
+});
+
+test('nor does a save just as another note rings', async () => {
+    const phone = await startPhone();
+    await phone.write('One', 2);
+    const rungAt = await phone.fireNext();
+    await phone.write('Two', 3);
+    expect(Date.now()).toBe(rungAt);
+    expect(await textsAfterReboot(phone)).toEqual(['One', 'Two']);
+});
+
+test('a routine paused as it rings, and resumed with new text, rings with that text', async () => {
+    const phone = await startPhone();
+    const { id } = await phone.addRoutine({ weekdays: [1] });
+    await phone.wait(HOUR_MS - 1);
+    const paused = setRoutineActive(phone.core, id, false);
+    jest.setSystemTime(Date.now() + 1);
+    phone.system.fire(phone.system.armed()[0].id);
+    await phone.finish(paused);
+    await phone.finish(saveRoutine(phone.core, id, routineForm({ body: 'New', weekdays: [1] })));
+    await phone.leave();
+    await phone.wait(8 * DAY_MS);
+    expect(phone.rung('text')).toEqual(['Stretch', 'New']);
+});
+
+test('once its write has landed, an alert is listed only if the system lists it', async () => {
+    const phone = await startPhone();
+    await phone.write('Note', 30);
+    await phone.wait(MINUTE_MS);
+    await phone.system.native.cancelAllNotifications();
+    await phone.wait(MINUTE_MS);
+    expect(await phone.core.scheduler.listScheduled()).toEqual([]);
 });
 
 test('an edit rings with its new text, at its new time only', async () => {

@@ -15,15 +15,17 @@ test('a note rings once with the app closed, and never before it is due', async 
     expect(phone.rung('at')).toEqual(['2026-06-01T06:02:01.000Z']);
 });
 
-test.each([
-    ['autumn', '2026-10-19T08:00', ['2026-10-19 09:00', '2026-10-26 09:00', '2026-11-02 09:00']],
-    ['spring', '2027-03-22T08:00', ['2027-03-22 09:00', '2027-03-29 09:00', '2027-04-05 09:00']]
-])('09:00 stays 09:00 across the %s clock change, with the app never opened', async (_, start, expected) => {
-    const phone = await startPhone(start);
-    await phone.addRoutine({ weekdays: [1] });
-    await phone.leave();
-    await phone.wait(15 * DAY_MS);
-    expect(phone.rung('localTime')).toEqual(expected);
+describe.each(['closed', 'background'] as const)('with the app %s and never opened', (appState) => {
+    test.each([
+        ['autumn', '2026-10-19T08:00', ['2026-10-19 09:00', '2026-10-26 09:00', '2026-11-02 09:00']],
+        ['spring', '2027-03-22T08:00', ['2027-03-22 09:00', '2027-03-29 09:00', '2027-04-05 09:00']]
+    ])('09:00 stays 09:00 across the %s clock change', async (_, start, expected) => {
+        const phone = await startPhone(start);
+        await phone.addRoutine({ weekdays: [1] });
+        await phone.leave(appState);
+        await phone.wait(15 * DAY_MS);
+        expect(phone.rung('localTime')).toEqual(expected);
+    });
 });
 
 test('a routine that starts in the spring gap goes back to its own time', async () => {

@@ -82,6 +82,14 @@ class Phone {
         await jest.advanceTimersByTimeAsync(Math.max(0, end - Date.now()));
     }
 
+    /** Stops at the instant when the next alert fires, before the app has answered it. */
+    async fireNext() {
+        const [{ id, at }] = this.system.armed().sort((first, second) => first.at - second.at);
+        await jest.advanceTimersByTimeAsync(at - Date.now());
+        this.system.fire(id);
+        return at;
+    }
+
     /** Taps the notification, or the action with this title. */
     async press(shown: Shown, actionTitle?: string) {
         const action = shown.actions.find(({ title }) => title === actionTitle);
