@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type Choices, delay, index, oneOf, pick } from '@/test/simulation/choices';
 import type { Phone } from '@/test/simulation/phone';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSqlRepository } from '@/lib/sqlite/repository';
 import { oneOf } from '@/test/simulation/choices';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { editMessage, scheduleMessage, storeDraft } from '@/services/composeService';
 import { deleteMessage, sendAgain } from '@/services/messageService';
