@@ -40,7 +40,7 @@ export interface Reader {
 
     /** Those of the ids that exist, in no set order. */
     getMessages(ids: readonly string[]): Promise<Message[]>;
-    /** Every message in id order, a page at a time. */
+    /** Every message, a page at a time, in whatever order is quickest. `afterId` ended the page before, in this same turn. */
     listMessages(afterId: string | null, limit: number): Promise<Message[]>;
     /** Those of the keys that a stored message carries. */
     findOriginKeys(keys: readonly string[]): Promise<string[]>;

@@ -6,7 +6,8 @@ import { createQueue, ignore } from '@/utils/queue';
 
 // secure_delete zeroes a deleted row. A copy left behind when a row moved between pages goes only with the page, so only a wipe is sure to leave nothing.
 // The cache, in KiB, is sized to hold the search index of 100,000 notes.
-const CONNECTION_SETUP = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -32768;';
+// Large pages, which a new database takes on, mean far fewer reads and writes for a backup or a search.
+const CONNECTION_SETUP = 'PRAGMA page_size = 32768; PRAGMA temp_store = MEMORY; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -32768;';
 
 async function recreateTables(db: SqlConnection): Promise<void> {
     await inTransaction(db, async () => {

@@ -63,10 +63,12 @@ export async function selectObjects<Row>(db: SqlConnection, fields: string, rest
 }
 
 const ROWS_PER_STATEMENT = 2000;
+// The OFFSET keeps SQLite from flattening the subquery, which would print and parse each row again for every column.
+const BOUND_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
 
 /** `rest` starts with the WHERE clause, in which `value` is the row. Counts the rows written. */
 export async function insertObjects(db: SqlConnection, { name, columns }: Table, rows: readonly object[], rest: string): Promise<number> {
-    const sql = `INSERT INTO ${name} (${columns.join(', ')}) SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')} FROM json_each(?) ${rest}`;
+    const sql = `INSERT INTO ${name} (${columns.join(', ')}) SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')} FROM ${BOUND_ROWS} ${rest}`;
     let written = 0;
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
         written += (await db.runAsync(sql, [JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT))])).changes;

@@ -132,5 +132,5 @@ test.each([
     const statements: string[] = [];
     const db = await openSqlJs(damage((await loadDump(MIGRATIONS.length)).export()));
     await expect(open(watchStatements(db, (sql) => statements.push(...sql.split(';'))))).rejects.toMatchObject({ problem: 'unreadable' });
-    expect(statements.filter((sql) => !/^\s*(PRAGMA (user_version|(foreign_keys|secure_delete|cache_size) = \S+))?$/.test(sql))).toEqual([]);
+    expect(statements.filter((sql) => !/^\s*(PRAGMA (user_version|(page_size|temp_store|foreign_keys|secure_delete|cache_size) = \S+))?$/.test(sql))).toEqual([]);
 });
