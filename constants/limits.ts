@@ -10,7 +10,7 @@ export const MAX_TEXT_UNITS = 32_000;
 export const SNIPPET_LENGTH = 160;
 
 export const MAX_OFFSET = { days: 3650, hours: 23, minutes: 59 } as const;
-export const MIN_LEAD_MS = MINUTE_MS;
+export const MIN_LEAD_MS = 1 * MINUTE_MS;
 
 export const MAX_BACKFILL = 60;
 

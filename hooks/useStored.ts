@@ -39,5 +39,7 @@ export function useStoredPages<Row>(key: readonly unknown[], read: (reader: Read
     });
     const { data, isError, refetch } = query;
     const rows = useMemo(() => data?.pages.flat(), [data]);
-    return { data: rows, isError, refetch, loadMore: usePageLoader(query, 'next') };
+    // The last key's rows may stand in for a moment, but its lack of them would be a false answer.
+    const isUnanswered = query.isPlaceholderData && rows?.length === 0;
+    return { data: isUnanswered ? undefined : rows, isError, refetch, loadMore: usePageLoader(query, 'next') };
 }

@@ -23,7 +23,7 @@ interface ChangeNeeds {
     settledRoutines?: boolean;
 }
 
-export type CoreEvent = { kind: 'stored' } | { kind: 'armed'; report: AlertReport };
+type CoreEvent = { kind: 'stored' } | { kind: 'armed'; report: AlertReport };
 
 export interface Core extends Omit<CoreParts, 'openRepository'> {
     /** Reads skip the queue, so no screen waits for alerts to be armed. */

@@ -24,14 +24,12 @@ export async function askAfterFirstSave<Result>(core: Core, saved: Outcome<Resul
 }
 
 export async function deleteAllData(core: Core, files: Pick<BackupFiles, 'removeCopies'>): Promise<void> {
-    try {
-        await core.enqueue(async (repository) => {
-            await files.removeCopies();
-            await core.scheduler.cancelAll().catch(ignore);
-            await repository.wipe();
-        });
-    } finally {
-        // Cancels whatever was missed or, if the wipe failed, arms everything again.
-        await changeSettings(core, {}).catch(ignore);
-    }
+    await core.enqueue(async (repository) => {
+        await files.removeCopies();
+        // First, so that a wipe that fails leaves every alert armed.
+        await repository.wipe();
+        await core.scheduler.cancelAll().catch(ignore);
+    });
+    // Tells the screens, and cancels whatever was missed.
+    await changeSettings(core, {}).catch(ignore);
 }

@@ -20,7 +20,7 @@ export interface Totals {
 /** A place in a thread. Messages are ordered by `deliverAt`, then `createdAt`, then `id`. */
 export type MessageCursor = Pick<Message, 'deliverAt' | 'createdAt' | 'id'>;
 
-export interface ThreadSlice {
+interface ThreadSlice {
     direction: 'older' | 'newer';
     /** Left out of the result. Null starts from the thread's far end: the newest message when going older. */
     from: MessageCursor | null;

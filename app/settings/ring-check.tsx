@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useEffect } from 'react';
 
 import { RingCheckRow } from '@/components/Settings/RingCheckRow';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,6 @@ import { WaitingScreen } from '@/components/ui/WaitingScreen';
 import { MAX_ARMED_ALERTS } from '@/constants/limits';
 import { useDevice } from '@/hooks/useDevice';
 import { useFixAlerts } from '@/hooks/useFixAlerts';
-import { SYSTEM_QUERY } from '@/hooks/useLocalHabits';
 import { useAlertStatusStore } from '@/stores/useAlertStatusStore';
 import { showToast } from '@/stores/useToastStore';
 import { countOf, formatCount } from '@/utils/text';
@@ -30,7 +29,10 @@ export default function RingCheckScreen(): ReactNode {
     const { core, scheduler, systemSettings } = useDevice();
     const { openSettings } = useFixAlerts();
     const status = useAlertStatusStore((state) => state.status);
-    const query = useQuery({ queryKey: [SYSTEM_QUERY, 'ringChecks', status], queryFn: () => systemSettings.readRingChecks(), placeholderData: keepPreviousData });
+    const query = useQuery({ queryKey: ['ringChecks'], queryFn: () => systemSettings.readRingChecks() });
+    const { refetch } = query;
+    // Each return from the system's settings brings a reconcile.
+    useEffect(() => core.subscribe(() => void refetch()), [core, refetch]);
 
     const checks = query.data;
     if (!checks)

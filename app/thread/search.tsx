@@ -41,6 +41,7 @@ export default function SearchScreen(): ReactNode {
             </PushedHeader>
             <CardList
                 list={hits}
+                subject={text}
                 renderRow={(hit) => (
                     <SearchResult
                         hit={hit}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Waiting } from '@/components/ui/Waiting';
@@ -7,14 +7,24 @@ import type { PagedList } from '@/hooks/useStored';
 
 interface CardListProps<Row> {
     list: PagedList<Row>;
+    /** When this changes, the list is a new one and starts from its top. */
+    subject?: string;
     header?: ReactNode;
     empty: ReactElement | null;
     renderRow: (row: Row) => ReactElement;
 }
 
-export function CardList<Row extends { id: string }>({ list, header, empty, renderRow }: CardListProps<Row>): ReactNode {
+export function CardList<Row extends { id: string }>({ list, subject, header, empty, renderRow }: CardListProps<Row>): ReactNode {
+    const scroller = useRef<FlatList<Row>>(null);
+    const shownSubject = useRef(subject);
+    useEffect(() => {
+        if (subject !== shownSubject.current) scroller.current?.scrollToOffset({ offset: 0, animated: false });
+        shownSubject.current = subject;
+    }, [subject]);
+
     return (
         <FlatList
+            ref={scroller}
             data={list.data}
             renderItem={({ item }) => <Spaced>{renderRow(item)}</Spaced>}
             ListHeaderComponent={<>{header}</>}

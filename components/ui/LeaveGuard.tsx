@@ -1,4 +1,4 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, StackActions, usePreventRemove, useRoute } from '@react-navigation/native';
 import { type ReactNode, type RefObject, useEffect, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
@@ -15,7 +15,15 @@ interface LeaveGuardProps {
 export function LeaveGuard({ hasUnsavedChanges, isFinished }: LeaveGuardProps): ReactNode {
     const navigation = useAppNavigation();
     const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-    usePreventRemove(hasUnsavedChanges, ({ data }) => (isFinished.current ? navigation.dispatch(data.action) : setLeaving(data.action)));
+    const { key } = useRoute();
+    usePreventRemove(hasUnsavedChanges, ({ data }) => {
+        const { index, routes } = navigation.getState();
+        const screensAbove = index - routes.findIndex((route) => route.key === key);
+        if (isFinished.current) navigation.dispatch(data.action);
+        // Nobody can answer for typing that is out of sight, so the way back stops here.
+        else if (screensAbove > 0) navigation.dispatch(StackActions.pop(screensAbove));
+        else setLeaving(data.action);
+    });
     useEffect(() => (hasUnsavedChanges ? hold('unsavedEditors') : undefined), [hasUnsavedChanges]);
 
     if (!leaving) return null;

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider, ThemeProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, PaperProvider, ThemeProvider } from 'react-native-paper';
 
 import { Glyph } from '@/components/ui/Icon';
 import { type Palette, PALETTES } from '@/constants/palette';
@@ -52,10 +52,11 @@ export function Themed({ choice, children }: ThemedProps): ReactNode {
     const palette = PALETTES[isDark ? 'dark' : 'light'];
 
     const theme = useMemo((): MD3Theme => {
-        const base = isDark ? MD3DarkTheme : MD3LightTheme;
+        // Paper's Babel plugin does not know its other themes, and would bundle all of Paper for them.
         return {
-            ...base,
-            colors: { ...base.colors, ...toPaperColors(palette) },
+            ...DefaultTheme,
+            dark: isDark,
+            colors: { ...DefaultTheme.colors, ...toPaperColors(palette) },
             fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: '400', letterSpacing: 0 } })
         };
     }, [isDark, palette]);
