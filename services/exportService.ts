@@ -26,7 +26,7 @@ async function writeParts(reader: Reader, exportedAt: Instant, onProgress: (note
     const parts = [`{\n${membersOf({ app: BACKUP_APP, version: BACKUP_VERSION, exportedAt, threads })},\n  "messages": [`];
     let notes = 0;
     await forEachMessagePage(reader, (page) => {
-        parts.push(`${notes > 0 ? ',' : ''}\n${itemsOf(page.map(({ notificationId, ...message }) => message))}`);
+        parts.push(`${notes > 0 ? ',' : ''}\n${itemsOf(page.map((message) => ({ ...message, notificationId: undefined })))}`);
         onProgress((notes += page.length));
     });
     parts.push(`${notes > 0 ? '\n  ' : ''}],\n${membersOf({ routines, settings })}\n}\n`);
