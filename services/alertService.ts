@@ -1,10 +1,11 @@
 import { LATE_ALERT_GRACE_MS, MAX_ARMED_ALERTS } from '@/constants/limits';
 import { armAlerts } from '@/services/armingService';
+import { findUnshown } from '@/services/lateAlertService';
 import type { Clock } from '@/types/device';
 import type { Instant, Message, Routine, WithSender } from '@/types/entities';
 import type { Reader, Repository } from '@/types/repository';
 import type { Alert, AlertStatus, Scheduler } from '@/types/scheduler';
-import { isJustDue, isSameAlert, planAlerts, TEST_ALERT_ID, testAlert, unchangedRepeats } from '@/utils/alert-plan';
+import { isSameAlert, planAlerts, TEST_ALERT_ID, testAlert } from '@/utils/alert-plan';
 import { ignore } from '@/utils/queue';
 import { nextOccurrence } from '@/utils/routine-occurrences';
 
@@ -32,26 +33,6 @@ async function readUpcoming(reader: Reader): Promise<Upcoming> {
     const pending = await reader.listPending({ offset: 0, limit: MAX_ARMED_ALERTS });
     const pendingCount = pending.length < MAX_ARMED_ALERTS ? pending.length : (await reader.getTotals()).pending;
     return { pending, pendingCount, routines: await reader.listRoutines() };
-}
-
-async function announcesUnreadNote(reader: Reader, { data, fireAt }: Alert, now: Date): Promise<boolean> {
-    if (data.messageId) {
-        const [note] = await reader.getMessages([data.messageId]);
-        return note?.deliverAt === fireAt && !note.read;
-    }
-    const note = data.threadId && data.routineId ? await reader.findLatestOccurrence(data.threadId, data.routineId, now.toISOString()) : null;
-    return note !== null && !note.read && now.getTime() - Date.parse(note.deliverAt) < LATE_ALERT_GRACE_MS;
-}
-
-/** Cancelling or replacing an alert that is due but not yet shown would swallow it. */
-async function findUnshown(reader: Reader, candidates: Alert[], routines: WithSender<Routine>[], now: Date): Promise<Alert[]> {
-    const due = candidates.filter((alert) => isJustDue(alert, now));
-    const repeats = due.filter((alert) => alert.repeat);
-    const unshown: Alert[] = [];
-    for (const alert of [...due.filter((alert) => !alert.repeat), ...unchangedRepeats(repeats, routines, now)]) {
-        if (await announcesUnreadNote(reader, alert, now)) unshown.push(alert);
-    }
-    return unshown;
 }
 
 async function storeHints(repository: Repository, { pending, routines }: Upcoming, armed: Alert[]): Promise<void> {
@@ -84,7 +65,7 @@ interface AlertSync {
 }
 
 export function createAlertSync(scheduler: Scheduler, clock: Clock): AlertSync {
-    let knownConditions = '';
+    let known: { permissions: string; zone: string } | null = null;
     // Android lists alerts that the system has dropped, so a listing counts only for what this process armed under today's conditions.
     const trusted = new Set<string>();
     // A dropped repeat that was left alone would never ring again, which is worse than missing one late ring.
@@ -98,15 +79,16 @@ export function createAlertSync(scheduler: Scheduler, clock: Clock): AlertSync {
 
     const sync: AlertSync['sync'] = async (repository, now, cue) => {
         const [permission, exactAlarms, listed] = await Promise.all([scheduler.getPermission(), scheduler.getExactAlarmPermission(), scheduler.listScheduled()]);
-        const conditions = [permission, exactAlarms, clock.zone()].join();
-        repeatsMayBeDead ||= knownConditions !== '' && conditions !== knownConditions;
-        if (conditions !== knownConditions) trusted.clear();
-        knownConditions = conditions;
+        const conditions = { permissions: `${permission} ${exactAlarms}`, zone: clock.zone() };
+        const permissionsChanged = known !== null && known.permissions !== conditions.permissions;
+        if (permissionsChanged || known?.zone !== conditions.zone) trusted.clear();
+        repeatsMayBeDead ||= permissionsChanged;
+        known = conditions;
 
         const candidates = listed.filter(({ id, repeat }) => id !== cue.shownId && !(repeat && repeatsMayBeDead && !trusted.has(id)));
         const { upcoming, unshown } = await repository.read(async (reader) => {
             const upcoming = await readUpcoming(reader);
-            return { upcoming, unshown: await findUnshown(reader, candidates, upcoming.routines, now) };
+            return { upcoming, unshown: await findUnshown(reader, candidates, upcoming.routines, now, clock.isZoneStale()) };
         });
 
         const newTest = cue.sendTest ? [testAlert(now)] : [];
@@ -120,6 +102,7 @@ export function createAlertSync(scheduler: Scheduler, clock: Clock): AlertSync {
         const wanted = [...newTest, ...plan.alerts.filter((alert) => !onHold.includes(alert))];
 
         const { armed, failed } = await armAlerts(scheduler, { listed, wanted, kept: [...kept, ...frozen], trusted });
+        if (!failed) repeatsMayBeDead = false;
         await storeHints(repository, upcoming, armed).catch(ignore);
 
         return {

@@ -11,7 +11,7 @@ export async function findMessage(reader: Reader, id: string): Promise<Message |
 }
 
 /** The stored note that an alert stands for. A routine's alerts are all alike, so theirs is the latest occurrence. */
-async function findAlertedNote(reader: Reader, { threadId, messageId, routineId }: AlertData, now: Date): Promise<Message | null> {
+export async function findAlertedNote(reader: Reader, { threadId, messageId, routineId }: AlertData, now: Date): Promise<Message | null> {
     if (messageId) return findMessage(reader, messageId);
     return threadId && routineId ? reader.findLatestOccurrence(threadId, routineId, now.toISOString()) : null;
 }

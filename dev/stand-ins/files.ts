@@ -24,7 +24,7 @@ export const files: BackupFiles = {
         });
         chooser.remove();
         const file = chooser.files?.[0];
-        return file ? { size: file.size, readText: () => file.text() } : null;
+        return file ? { size: file.size, readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer(), { stream: true }) } : null;
     },
     removeCopies
 };

@@ -89,3 +89,15 @@ test('the background task stays open until the routine is armed again', async ()
     while (phone.system.runningTasks > 0) await jest.advanceTimersByTimeAsync(50);
     expect(phone.system.armed()).toMatchObject([{ at: Date.parse('2026-10-26T09:00+01:00') }]);
 });
+
+test('after travel with the app in the background, two routines in one minute both ring', async () => {
+    const phone = await startPhone();
+    await phone.addRoutine({ body: 'A', weekdays: [2] });
+    await phone.addRoutine({ body: 'B', weekdays: [2] });
+    await phone.leave('background');
+    phone.system.travelTo('Europe/Paris');
+    await phone.fireNext();
+    await jest.advanceTimersByTimeAsync(5000);
+    await phone.wait(DAY_MS);
+    expect(phone.rung('text').sort()).toEqual(['A', 'B']);
+});
