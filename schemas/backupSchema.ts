@@ -27,18 +27,14 @@ function toStoredInstant(text: string, context: z.RefinementCtx): Instant {
     return z.NEVER;
 }
 
-// Zod's refinements and transforms cost many times more than its patterns, so the usual id or date meets only a pattern.
-const labelUpTo = (length: number): z.ZodString =>
-    z
-        .string()
-        .max(length)
-        .regex(/^[^\0\ud800-\udfff]+$/u)
-        .describe(`text of 1 to ${formatCount(length)} characters`);
+// Zod's refinements and transforms cost many times more than its patterns, so the usual id, date or body meets only patterns.
+const unbrokenUpTo = (length: number): z.ZodString => z.string().regex(new RegExp(`^[^\\0\\ud800-\\udfff]{1,${length}}$`, 'u'));
+const labelUpTo = (length: number): z.ZodString => unbrokenUpTo(length).describe(`text of 1 to ${formatCount(length)} characters`);
 
 const id = labelUpTo(MAX_ID_LENGTH);
 const instant = z.union([z.string().regex(PLAIN_INSTANT), z.string().transform(toStoredInstant)]).describe('a date and time with its zone, like 2030-01-31T09:00:00Z');
 const flag = z.boolean().describe('true or false');
-const body = bodySchema.describe(`text of 1 to ${formatCount(MAX_BODY_CHARACTERS)} characters, none of them broken`);
+const body = z.union([unbrokenUpTo(MAX_BODY_CHARACTERS).regex(/[!-~]/), bodySchema]).describe(`text of 1 to ${formatCount(MAX_BODY_CHARACTERS)} characters, none of them broken`);
 // Records are checked one by one, in batches.
 const list = z.custom<unknown[]>(Array.isArray).describe('a list');
 

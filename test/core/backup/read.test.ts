@@ -74,6 +74,8 @@ test.each([
     [`Message 2 (id m): “body” must be ${BODY}.`, second({ body: 'x'.repeat(2001) })],
     [`Message 2 (id m): “body” must be ${BODY}.`, second({ body: 'half \ud83d' })],
     [`Message 2 (id m): “body” must be ${BODY}.`, second({ body: ' ' })],
+    [`Message 2 (id m): “body” must be ${BODY}.`, second({ body: 'nul \0' })],
+    [`Message 2 (id m): “body” must be ${BODY}.`, second({ body: `👩${'a'.repeat(10_000_000)}` })],
     ['Message 2 (id m): “status” must be pending or delivered.', second({ status: 'The secret plan' })],
     ['Message 2: “read” must be true or false.', second({ id: 'The secret plan', read: 1 })],
     ['Message 2: “id” must be text of 1 to 200 characters.', second({ id: '' })],
