@@ -13,7 +13,7 @@ const VERSION_1_FILE = readFileSync(join(__dirname, '../fixtures/backup-v1.json'
 const ONE_NOTE = { threads: [{ id: 't' }], messages: [{ threadId: 't', body: 'I <3 you שלום 👩‍👩‍👧', deliverAt: fromStart(HOUR_MS) }] };
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const fileOf = (text: string) => ({ name: 'from-mail.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+const fileOf = (text: string | Buffer) => ({ name: 'from-mail.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
 
 async function choose(page: Page, file, opener = 'Import backup') {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, opener).click()]);
@@ -143,6 +143,7 @@ test('a file that cannot be imported says why, and changes nothing', async ({ ap
         ['', 'This file is empty.'],
         [VERSION_1_FILE.slice(0, 2000), 'This file is cut off'],
         [VERSION_1_FILE.replace('"version": 1,', '"version": 1'), 'This file is damaged'],
+        [Buffer.from(VERSION_1_FILE, 'latin1'), 'save it as UTF-8'],
         ['{"contacts": []}', 'This is not a Morrowpost backup.'],
         [VERSION_1_FILE.replace('"version": 1', '"version": 2'), 'made by a newer version'],
         [VERSION_1_FILE.replace('"delivered"', '"sent"'), 'Message 1 (id 331f69ab-3b0d-45f1-9a46-3b375389ed34): “status” must be pending or delivered.']

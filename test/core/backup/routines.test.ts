@@ -68,6 +68,18 @@ test('a routine moved to later that day keeps both of its notes', async () => {
     expect(await arrivals(inTwoSteps)).toEqual(['31T07:00', '31T09:00']);
 });
 
+test('occurrences from before a change of time appear once, without keys in the file', async () => {
+    const other = await phoneWithRoutine('other');
+    await openOn(other, 2);
+    await saveRoutine(other.core, 'r', routineForm({ timeOfDay: '07:00' }));
+    const phone = await phoneWithRoutine('this');
+    await openOn(phone, 2);
+
+    await importInto(phone, basicFieldsOf(await exportFrom(other)));
+    await openOn(phone, 3);
+    expect(await arrivals(phone)).toEqual(['01T09:00', '02T09:00', '03T07:00']);
+});
+
 test('an occurrence twice in one file appears once, unless the words differ', async () => {
     const at = '2026-05-31T09:00:00.000Z';
     const originKey = 'r@2026-05-31T09:00';
