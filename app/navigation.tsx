@@ -1,15 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type NavigationState, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens } from 'react-native-screens';
 
-import { preloadScreens, SCREENS } from '@/app/screens';
+import { onDemand } from '@/app/on-demand';
 import InboxScreen from '@/app/tabs/inbox';
 import { ExactAlarmOffer } from '@/components/Settings/ExactAlarmOffer';
-import { onDemand } from '@/components/ui/onDemand';
 import { OutOfReach } from '@/components/ui/OutOfReach';
 import { TabBar } from '@/components/ui/TabBar';
 import { Toast } from '@/components/ui/Toast';
@@ -27,7 +26,17 @@ enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
-const BackupFlow = onDemand(() => import('@/components/Backup/BackupFlow'));
+
+const PendingScreen = onDemand('Pending');
+const RoutinesScreen = onDemand('Routines');
+const SettingsScreen = onDemand('Settings');
+const ThreadScreen = onDemand('Thread');
+const SearchScreen = onDemand('Search');
+const MessageEditorScreen = onDemand('MessageEditor');
+const RoutineEditorScreen = onDemand('RoutineEditor');
+const RingCheckScreen = onDemand('RingCheck');
+const TutorialScreen = onDemand('Tutorial');
+const BackupFlow = onDemand('BackupFlow');
 
 function Tabs(): ReactNode {
     return (
@@ -41,15 +50,15 @@ function Tabs(): ReactNode {
             />
             <Tab.Screen
                 name="Pending"
-                component={SCREENS.Pending}
+                component={PendingScreen}
             />
             <Tab.Screen
                 name="Routines"
-                component={SCREENS.Routines}
+                component={RoutinesScreen}
             />
             <Tab.Screen
                 name="Settings"
-                component={SCREENS.Settings}
+                component={SettingsScreen}
             />
         </Tab.Navigator>
     );
@@ -65,31 +74,31 @@ function Routes(): ReactNode {
             />
             <Stack.Screen
                 name="Thread"
-                component={SCREENS.Thread}
+                component={ThreadScreen}
             />
             <Stack.Screen
                 name="Search"
-                component={SCREENS.Search}
+                component={SearchScreen}
             />
             <Stack.Screen
                 name="Compose"
-                component={SCREENS.MessageEditor}
+                component={MessageEditorScreen}
             />
             <Stack.Screen
                 name="EditMessage"
-                component={SCREENS.MessageEditor}
+                component={MessageEditorScreen}
             />
             <Stack.Screen
                 name="RoutineEditor"
-                component={SCREENS.RoutineEditor}
+                component={RoutineEditorScreen}
             />
             <Stack.Screen
                 name="RingCheck"
-                component={SCREENS.RingCheck}
+                component={RingCheckScreen}
             />
             <Stack.Screen
                 name="Tutorial"
-                component={SCREENS.Tutorial}
+                component={TutorialScreen}
             />
         </Stack.Navigator>
     );
@@ -119,14 +128,13 @@ function uncoverBackButton(state: NavigationState | undefined): void {
     if (state && state.index > 0) hideToast();
 }
 
-export function Navigation(): ReactNode {
+export const Navigation = memo(function Navigation(): ReactNode {
     const dark = useIsDark();
     const { page } = usePalette();
     const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }), [dark, page]);
     const navigation = useNavigationContainerRef<StackParams>();
     const [isReady, setIsReady] = useState(false);
     useFollowTaps(navigation, isReady);
-    useEffect(() => preloadScreens(), []);
 
     return (
         <WithOverlays>
@@ -141,7 +149,7 @@ export function Navigation(): ReactNode {
             </NavigationContainer>
         </WithOverlays>
     );
-}
+});
 
 const styles = StyleSheet.create({
     screens: { flex: 1 }

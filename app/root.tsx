@@ -1,61 +1,63 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Navigation } from '@/app/navigation';
-import { onDemand } from '@/components/ui/onDemand';
+import { usePreload } from '@/app/on-demand';
+import WelcomeScreen from '@/app/onboarding/welcome';
 import { CrashBoundary, RecoveryScreen } from '@/components/ui/Recovery';
 import { Themed } from '@/components/ui/Themed';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useCoreQueryClient } from '@/hooks/useCoreQueryClient';
 import { DeviceContext, type RunningDevice, useDevice } from '@/hooks/useDevice';
 import { useForeground } from '@/hooks/useForeground';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useSettingsQuery } from '@/hooks/useSettings';
 import { StorageError } from '@/types/repository';
 import { ignore } from '@/utils/queue';
-
-const Welcome = onDemand(() => import('@/app/onboarding/welcome'));
 
 interface LaunchProps {
     onLaunch: () => Promise<void>;
 }
 
-function Opened({ tutorialSeen, onLaunch }: LaunchProps & { tutorialSeen: boolean }): ReactNode {
+/** What goes on behind the screens once the database is open. */
+function Running({ onLaunch }: LaunchProps): null {
     const { files } = useDevice();
     useForeground();
+    usePreload();
     useEffect(() => {
         onLaunch().catch(ignore);
         files.removeCopies().catch(ignore);
     }, [onLaunch, files]);
-    return <CrashBoundary>{tutorialSeen ? <Navigation /> : <Welcome />}</CrashBoundary>;
+    return null;
 }
 
-/** The splash stays up until the theme and the fonts are known. */
+/** The Inbox is built out of sight while the database opens, and shown once the theme and the fonts are known. */
 function Opening({ onLaunch }: LaunchProps): ReactNode {
     const { data: settings, error, isFetched, refetch } = useSettingsQuery();
-    // Asked now, so that the first screen is not drawn again for the answer.
-    useReducedMotion();
     const isReady = useAppFonts() && isFetched;
     useEffect(() => {
         if (isReady) hideSplash();
     }, [isReady]);
 
-    if (!isReady) return null;
+    let content: ReactNode = settings?.tutorialSeen === false ? <WelcomeScreen /> : <Navigation />;
+    if (isFetched && !settings)
+        content = error && (
+            <RecoveryScreen
+                trouble={error instanceof StorageError ? error.problem : 'unreadable'}
+                onRetry={refetch}
+            />
+        );
+
     return (
-        <Themed choice={settings?.theme ?? 'system'}>
-            {settings && (
-                <Opened
-                    tutorialSeen={settings.tutorialSeen}
-                    onLaunch={onLaunch}
-                />
-            )}
-            {!settings && error && (
-                <RecoveryScreen
-                    trouble={error instanceof StorageError ? error.problem : 'unreadable'}
-                    onRetry={refetch}
-                />
-            )}
+        <Themed choice={settings?.theme}>
+            {settings && <Running onLaunch={onLaunch} />}
+            <View
+                collapsable={false}
+                style={[styles.content, !isReady && styles.unseen]}
+            >
+                <CrashBoundary>{content}</CrashBoundary>
+            </View>
         </Themed>
     );
 }
@@ -69,3 +71,8 @@ export function App({ device, onLaunch }: LaunchProps & { device: RunningDevice 
         </DeviceContext>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+    unseen: { display: 'none' }
+});

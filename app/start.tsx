@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactNode } from 'react';
 
 import { App } from '@/app/root';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import type { Device } from '@/hooks/useDevice';
 import { answerAlerts } from '@/services/alertEventService';
 import { type Core, createCore } from '@/services/reconcileService';
@@ -19,10 +20,12 @@ export function startApp(device: Device): { core: Core; Root: ComponentType } {
 
     function Root(): ReactNode {
         return (
-            <App
-                device={running}
-                onLaunch={followLaunch}
-            />
+            <AfterFirstFrame>
+                <App
+                    device={running}
+                    onLaunch={followLaunch}
+                />
+            </AfterFirstFrame>
         );
     }
     return { core, Root };

@@ -1,10 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useStored } from '@/hooks/useStored';
+import { useDevice } from '@/hooks/useDevice';
+import { STORED_QUERY } from '@/hooks/useStored';
 import type { Settings } from '@/types/entities';
 
 export function useSettingsQuery(): UseQueryResult<Settings> {
-    return useStored(['settings'], (reader) => reader.getSettings());
+    const { core } = useDevice();
+    const query = { queryKey: [STORED_QUERY, 'settings'], queryFn: () => core.read((reader) => reader.getSettings()), gcTime: Infinity };
+    // Every screen waits for these, so the read begins with the first render, not after it.
+    usePrefetchQuery(query);
+    return useQuery(query);
 }
 
 /** The root shows no screen before the settings are read, so no first frame is drawn on a guess. */

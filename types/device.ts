@@ -11,8 +11,8 @@ export interface Clock {
 export interface LocalHabits {
     uses24HourClock: boolean;
     firstWeekday: Weekday;
-    /** Whether 3/4 is the third of April. */
-    dayBeforeMonth: boolean;
+    /** A language tag, which decides whether 3/4 is the third of April. */
+    locale: string;
 }
 
 /** True is good. Null where the system has no such setting. */

@@ -4,12 +4,12 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BubbleList } from '@/components/Thread/BubbleList';
+import { RenameDialog } from '@/components/Thread/RenameDialog';
 import { SendAgainDialog } from '@/components/Thread/SendAgainDialog';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { IconTile } from '@/components/ui/IconTile';
 import { MenuButton, type MenuItem } from '@/components/ui/MenuButton';
-import { onDemand } from '@/components/ui/onDemand';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Bar, Screen } from '@/components/ui/Screen';
 import { Waiting } from '@/components/ui/Waiting';
@@ -22,8 +22,6 @@ import { deleteMessage } from '@/services/messageService';
 import { markThreadUnread } from '@/services/threadService';
 import { showToast } from '@/stores/useToastStore';
 import type { Message } from '@/types/entities';
-
-const RenameDialog = onDemand(() => import('@/components/Thread/RenameDialog'));
 
 type Question = { kind: 'rename' } | { kind: 'resend' | 'delete'; messageId: string };
 

@@ -7,6 +7,7 @@ import { SealSection } from '@/components/Message/SealSection';
 import { ThreadSection } from '@/components/Message/ThreadSection';
 import { QuickTimes } from '@/components/Message/TimeChips';
 import { TimingSection } from '@/components/Message/TimingSection';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { EditorFrame } from '@/components/ui/EditorFrame';
 import { Strip } from '@/components/ui/Strip';
@@ -53,9 +54,11 @@ export function MessageEditor({ start, onDiscardDraft }: MessageEditorProps): Re
                 <PrivateBody start={start} />
                 <QuickTimes />
                 <ArrivalPreview scheduled={start.kind === 'edit' && !hasArrived ? start.values.timing : null} />
-                <TimingSection />
-                <ThreadSection threads={start.threads} />
-                {!start.values.sealed && <SealSection />}
+                <AfterFirstFrame>
+                    <TimingSection />
+                    <ThreadSection threads={start.threads} />
+                    {!start.values.sealed && <SealSection />}
+                </AfterFirstFrame>
             </EditorFrame>
             {isDiscarding && (
                 <ConfirmDialog

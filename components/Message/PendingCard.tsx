@@ -1,10 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { memoRow } from '@/components/ui/memoRow';
 import { Text, UserText } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocalHabits } from '@/hooks/useLocalHabits';
@@ -23,7 +24,7 @@ interface PendingCardProps {
     onDelete: (row: PendingRow) => void;
 }
 
-export const PendingCard = memo(function PendingCard({ row, onOpen, onDelete }: PendingCardProps): ReactNode {
+export const PendingCard = memoRow(function PendingCard({ row, onOpen, onDelete }: PendingCardProps): ReactNode {
     const palette = usePalette();
     const habits = useLocalHabits();
     const now = useNow();

@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { memoRow } from '@/components/ui/memoRow';
 import { Text, UserText } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,7 +24,7 @@ interface RoutineCardProps {
     onToggle: (routine: Routine) => void;
 }
 
-export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onToggle }: RoutineCardProps): ReactNode {
+export const RoutineCard = memoRow(function RoutineCard({ routine, onOpen, onToggle }: RoutineCardProps): ReactNode {
     const palette = usePalette();
     const habits = useLocalHabits();
     const now = useNow();

@@ -1,8 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { MenuButton, type MenuItem } from '@/components/ui/MenuButton';
+import { memoRow } from '@/components/ui/memoRow';
 import { Text, UserText } from '@/components/ui/Text';
 import { COLUMN, GUTTER, RADIUS } from '@/constants/metrics';
 import { SHADOWS } from '@/constants/palette';
@@ -19,7 +20,7 @@ interface BubbleProps {
     menuFor: (message: Message) => MenuItem[];
 }
 
-export const Bubble = memo(function Bubble({ message, startsDay, isFound, menuFor }: BubbleProps): ReactNode {
+export const Bubble = memoRow(function Bubble({ message, startsDay, isFound, menuFor }: BubbleProps): ReactNode {
     const palette = usePalette();
     const habits = useLocalHabits();
     const today = useToday();

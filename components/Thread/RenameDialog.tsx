@@ -43,7 +43,7 @@ interface RenameDialogProps {
     onClose: () => void;
 }
 
-export default function RenameDialog({ thread, onClose }: RenameDialogProps): ReactNode {
+export function RenameDialog({ thread, onClose }: RenameDialogProps): ReactNode {
     const { core } = useDevice();
     const { writeOnce, error } = useWrite();
     const [name, setName] = useState(thread.senderName);

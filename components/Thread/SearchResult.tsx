@@ -1,7 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Text as Span } from 'react-native';
 
 import { SenderCard } from '@/components/Thread/SenderCard';
+import { memoRow } from '@/components/ui/memoRow';
 import { scriptStyle, Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import type { SearchHit } from '@/services/browseService';
@@ -11,7 +12,7 @@ interface SearchResultProps {
     onOpen: (hit: SearchHit) => void;
 }
 
-export const SearchResult = memo(function SearchResult({ hit, onOpen }: SearchResultProps): ReactNode {
+export const SearchResult = memoRow(function SearchResult({ hit, onOpen }: SearchResultProps): ReactNode {
     const palette = usePalette();
     const { before, match, after } = hit.excerpt;
 

@@ -1,10 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SenderCard } from '@/components/Thread/SenderCard';
 import { Icon } from '@/components/ui/Icon';
 import { MenuButton, type MenuItem } from '@/components/ui/MenuButton';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { memoRow } from '@/components/ui/memoRow';
 import { UserText } from '@/components/ui/Text';
 import type { ThreadSummary } from '@/types/repository';
 import { toOneLine } from '@/utils/text';
@@ -16,7 +17,7 @@ interface ThreadCardProps {
     onDelete: (thread: ThreadSummary) => void;
 }
 
-export const ThreadCard = memo(function ThreadCard({ thread, onOpen, onToggleRead, onDelete }: ThreadCardProps): ReactNode {
+export const ThreadCard = memoRow(function ThreadCard({ thread, onOpen, onToggleRead, onDelete }: ThreadCardProps): ReactNode {
     const { id, senderName, unreadCount } = thread;
     const snippet = toOneLine(thread.snippet ?? '');
     const items: MenuItem[] = [

@@ -1,9 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Waiting } from '@/components/ui/Waiting';
 import { COLUMN, GUTTER } from '@/constants/metrics';
 import type { PagedList } from '@/hooks/useStored';
+
+/** A typical row, with its share of the bars. */
+const WINDOW_PER_ROW = 145;
 
 interface CardListProps<Row> {
     list: PagedList<Row>;
@@ -30,7 +33,7 @@ export function CardList<Row extends { id: string }>({ list, subject, header, em
             ListHeaderComponent={<>{header}</>}
             ListEmptyComponent={list.data ? empty : <Waiting on={list} />}
             contentContainerStyle={styles.content}
-            initialNumToRender={8}
+            initialNumToRender={Math.ceil(useWindowDimensions().height / WINDOW_PER_ROW)}
             maxToRenderPerBatch={4}
             windowSize={5}
             keyboardShouldPersistTaps="handled"

@@ -58,17 +58,19 @@ export function Dialog({ title, message, children, actions, onDismiss }: DialogP
                             </Text>
                             {message !== undefined && <Text color="textSoft">{message}</Text>}
                             {children}
-                            <View style={[styles.actions, actions.length > 2 ? styles.stacked : styles.sideBySide]}>
-                                {actions.map(({ label, kind, onPress }) => (
-                                    <Button
-                                        key={label}
-                                        label={label}
-                                        kind={kind}
-                                        style={styles.action}
-                                        onPress={onPress}
-                                    />
-                                ))}
-                            </View>
+                            {actions.length > 0 && (
+                                <View style={[styles.actions, actions.length > 2 ? styles.stacked : styles.sideBySide]}>
+                                    {actions.map(({ label, kind, onPress }) => (
+                                        <Button
+                                            key={label}
+                                            label={label}
+                                            kind={kind}
+                                            style={styles.action}
+                                            onPress={onPress}
+                                        />
+                                    ))}
+                                </View>
+                            )}
                         </ScrollView>
                     </PaperDialog>
                 </View>

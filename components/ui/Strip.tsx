@@ -43,7 +43,6 @@ export function Strip({ icon, text, tone = 'brand', urgent = false, actions }: S
             </View>
             {actions && (
                 <View style={styles.actions}>
-                    {' '}
                     {actions.map(({ label, onPress }) => (
                         <Touchable
                             key={label}
@@ -57,7 +56,7 @@ export function Strip({ icon, text, tone = 'brand', urgent = false, actions }: S
                                 {label}
                             </Text>
                         </Touchable>
-                    ))}{' '}
+                    ))}
                 </View>
             )}
         </View>

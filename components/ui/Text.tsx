@@ -1,10 +1,15 @@
 import type { ReactNode, Ref } from 'react';
-import { I18nManager, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { I18nManager, StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import type { ColorName } from '@/constants/palette';
+import { type ColorName, type Palette, PALETTES } from '@/constants/palette';
 import { FONTS, type TextVariant, TYPE_SCALE } from '@/constants/typography';
-import { usePalette } from '@/hooks/usePalette';
+import { useIsDark } from '@/hooks/usePalette';
 import { isRightToLeft, needsSystemFont } from '@/utils/script';
+
+// Text is most of every screen, so its styles are made once.
+const inksOf = (palette: Palette): Record<string, TextStyle> => StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])));
+const INKS = { light: inksOf(PALETTES.light), dark: inksOf(PALETTES.dark) };
+const VARIANTS = StyleSheet.create(TYPE_SCALE);
 
 interface TextProps extends NativeTextProps {
     ref?: Ref<NativeText>;
@@ -16,10 +21,10 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', headingLevel, spoken, style, ...rest }: TextProps): ReactNode {
-    const palette = usePalette();
+    const inks = INKS[useIsDark() ? 'dark' : 'light'];
     return (
         <NativeText
-            style={[TYPE_SCALE[variant], { color: palette[color] }, style]}
+            style={[VARIANTS[variant], inks[color], style]}
             {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
             {...(spoken !== undefined && { role: 'group', 'aria-label': spoken })}
             {...rest}

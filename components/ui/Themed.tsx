@@ -40,7 +40,8 @@ function toPaperColors(palette: Palette): Partial<MD3Theme['colors']> {
 }
 
 interface ThemedProps {
-    choice: ThemeChoice;
+    /** Undefined until the settings have been read. */
+    choice: ThemeChoice | undefined;
     children: ReactNode;
 }
 
@@ -48,7 +49,7 @@ export function Themed({ choice, children }: ThemedProps): ReactNode {
     const { setSystemTheme } = useDevice();
     const system = useColorScheme();
     const reducedMotion = useReducedMotion();
-    const isDark = (choice === 'system' ? system : choice) === 'dark';
+    const isDark = (choice === 'system' ? system : (choice ?? system)) === 'dark';
     const palette = PALETTES[isDark ? 'dark' : 'light'];
 
     const theme = useMemo((): MD3Theme => {
@@ -64,6 +65,7 @@ export function Themed({ choice, children }: ThemedProps): ReactNode {
     const themeWithMotion = useMemo(() => ({ ...theme, animation: { scale: reducedMotion ? 0 : 1 } }), [theme, reducedMotion]);
 
     useEffect(() => {
+        if (!choice) return;
         setSystemTheme(choice);
         setBackgroundColorAsync(palette.page).catch(ignore);
     }, [setSystemTheme, choice, palette]);

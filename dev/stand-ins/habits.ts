@@ -1,5 +1,4 @@
 import type { LocalHabits } from '@/types/device';
-import { putsDayBeforeMonth } from '@/utils/date-order';
 
 type LocaleWithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
 
@@ -7,5 +6,5 @@ type LocaleWithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
 export function readHabits(): LocalHabits {
     const { locale, hour12 } = new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions();
     const firstWeekday = (new Intl.Locale(navigator.language) as LocaleWithWeek).getWeekInfo?.().firstDay ?? 1;
-    return { uses24HourClock: !hour12, firstWeekday, dayBeforeMonth: putsDayBeforeMonth(locale) };
+    return { uses24HourClock: !hour12, firstWeekday, locale };
 }
