@@ -13,6 +13,8 @@ const config: ExpoConfig = {
     slug: 'morrowpost',
     version,
     platforms: ['ios', 'android'],
+    // On its side, a phone's keyboard leaves no room to write. iPads still turn.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     primaryColor: EMERALD,
@@ -29,8 +31,6 @@ const config: ExpoConfig = {
         'expo-dev-client',
         // One colour for both themes: the splash follows the system's theme, and the user may have chosen the other.
         ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: EMERALD }],
-        // Xcode 27 requires scenes.
-        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         './plugins/withNotifeeRepository.ts',
         './plugins/withUpdateReceiver.ts',
         ['./plugins/withNotificationIcon.ts', { name: 'notification_icon', image: './assets/notification-icon.png' }],

@@ -1,7 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { Navigation } from '@/app/navigation';
 import { usePreload } from '@/app/on-demand';
@@ -35,12 +36,14 @@ function Running({ onLaunch }: LaunchProps): null {
 /** The Inbox is built out of sight while the database opens, and shown once the theme and the fonts are known. */
 function Opening({ onLaunch }: LaunchProps): ReactNode {
     const { data: settings, error, isFetched, refetch } = useSettingsQuery();
-    const isReady = useAppFonts() && isFetched;
+    // With no database there are no settings to wait for.
+    const [isInstalled] = useState(useDevice().hasDatabase);
+    const isReady = useAppFonts() && (isFetched || !isInstalled);
     useEffect(() => {
         if (isReady) hideSplash();
     }, [isReady]);
 
-    let content: ReactNode = settings?.tutorialSeen === false ? <WelcomeScreen /> : <Navigation />;
+    let content: ReactNode = (settings?.tutorialSeen ?? isInstalled) ? <Navigation /> : <WelcomeScreen />;
     if (isFetched && !settings)
         content = error && (
             <RecoveryScreen
@@ -56,7 +59,9 @@ function Opening({ onLaunch }: LaunchProps): ReactNode {
                 collapsable={false}
                 style={[styles.content, !isReady && styles.unseen]}
             >
-                <CrashBoundary>{content}</CrashBoundary>
+                <CrashBoundary>
+                    <Portal.Host>{content}</Portal.Host>
+                </CrashBoundary>
             </View>
         </Themed>
     );

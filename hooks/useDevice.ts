@@ -7,6 +7,8 @@ import type { ThemeChoice } from '@/types/entities';
 
 /** Everything that an entry point hands in. */
 export interface Device extends CoreParts {
+    /** Known without opening it. */
+    hasDatabase(): boolean;
     systemSettings: SystemSettings;
     files: BackupFiles;
     readHabits(): LocalHabits;

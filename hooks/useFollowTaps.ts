@@ -11,6 +11,7 @@ export function useFollowTaps(navigation: NavigationContainerRefWithCurrent<Stac
     useEffect(() => {
         if (!isReady || !destination) return;
         useTapStore.setState({ destination: null });
+        if (destination.screen === 'compose') return navigation.navigate('Compose');
         if (destination.screen !== 'thread') return navigation.dispatch(StackActions.popTo('Tabs', { screen: destination.screen === 'pending' ? 'Pending' : 'Inbox' }));
 
         // Compose has its draft. Any other editor stays underneath, with its typing.
@@ -22,7 +23,8 @@ export function useFollowTaps(navigation: NavigationContainerRefWithCurrent<Stac
         () =>
             navigation.addListener('state', () => {
                 const route = navigation.getCurrentRoute();
-                useTapStore.setState({ openThreadId: route?.name === 'Thread' ? (route.params as StackParams['Thread']).threadId : null });
+                const threadId = route?.name === 'Thread' ? (route.params as StackParams['Thread']).threadId : null;
+                useTapStore.setState({ inView: { threadId, composing: route?.name === 'Compose' } });
             }),
         [navigation]
     );

@@ -8,9 +8,12 @@ import { restartInNewZone } from '@/services/restartService';
 import { reconcileWhenDue } from '@/services/timerService';
 import { useBackupStore } from '@/stores/useBackupStore';
 import { useHoldStore } from '@/stores/useHoldStore';
-import { findThreadInView } from '@/stores/useTapStore';
+import { findPlace } from '@/stores/useTapStore';
 import { showToast } from '@/stores/useToastStore';
 import { ignore } from '@/utils/queue';
+
+// iOS reports the tap that opened the app a second late, and a restart before then would lose it.
+const RESTART_DELAY_MS = 1500;
 
 /** While the app is in front: reconciles on arrival and at each due moment, and follows the device into a new time zone. */
 export function useForeground(): void {
@@ -22,11 +25,14 @@ export function useForeground(): void {
     useEffect(() => {
         if (!isActive) return;
 
-        const unsubscribe = core.subscribe(({ kind }) => {
+        let restartTimer: ReturnType<typeof setTimeout> | undefined;
+        const restartUnlessBusy = (): void => {
             const isBusy = useHoldStore.getState().unsavedEditors > 0 || useBackupStore.getState().flow !== null;
-            if (kind !== 'armed' || isBusy || !clock.isZoneStale()) return;
-            unsubscribe();
-            restartInNewZone(core, findThreadInView, restart).catch(ignore);
+            if (isBusy) restartTimer = setTimeout(restartUnlessBusy, RESTART_DELAY_MS);
+            else restartInNewZone(core, findPlace, restart).catch(ignore);
+        };
+        const unsubscribe = core.subscribe(() => {
+            if (clock.isZoneStale()) restartTimer ??= setTimeout(restartUnlessBusy, RESTART_DELAY_MS);
         });
         const stopTimer = reconcileWhenDue(core);
 
@@ -37,6 +43,7 @@ export function useForeground(): void {
         return () => {
             unsubscribe();
             stopTimer();
+            clearTimeout(restartTimer);
         };
     }, [core, clock, restart, queryClient, isActive]);
 }

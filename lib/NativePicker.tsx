@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow';
 import { useIsDark, usePalette } from '@/hooks/usePalette';
 import type { PickerProps } from '@/types/device';
 import { atLocalTime, toLocalDate } from '@/utils/local-time';
-import { formatDay, formatTime } from '@/utils/time-labels';
+import { formatDay, formatTimeOfDay } from '@/utils/time-labels';
 
 /** No clock changes on this day, so every time of day exists in it. */
 const PLAIN_DAY = '2025-01-15';
@@ -34,7 +34,7 @@ function AndroidPicker(props: PickerProps): ReactNode {
         <PickerFrame
             icon={MODES[mode].icon}
             label={label}
-            value={mode === 'date' ? formatDay(MODES.date.toMoment(value), now) : formatTime(atLocalTime(PLAIN_DAY, value), habits)}
+            value={mode === 'date' ? formatDay(MODES.date.toMoment(value), now) : formatTimeOfDay(value, habits)}
             // As a component, the open dialog would go back to `value` whenever the form renders.
             onPress={() => DateTimePickerAndroid.open({ ...toNativeProps(props), is24Hour: habits.uses24HourClock, firstDayOfWeek })}
         />

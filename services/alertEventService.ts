@@ -5,7 +5,7 @@ import type { Reader } from '@/types/repository';
 import type { AlertData, AlertRef } from '@/types/scheduler';
 import { ignore } from '@/utils/queue';
 
-export type Destination = { screen: 'thread'; threadId: string } | { screen: 'inbox' | 'pending' };
+export type Destination = { screen: 'thread'; threadId: string } | { screen: 'inbox' | 'pending' | 'compose' };
 
 // One tap can be reported twice, but a routine's id comes round again.
 const SAME_TAP_WINDOW_MS = 5000;
@@ -47,7 +47,7 @@ export function answerAlerts(core: Core, go: (destination: Destination) => void)
         // After the app's own restart, Android reports the tap that once launched it all over again.
         if (resume) {
             await changeSettings(core, { resume: null });
-            go(await core.read((reader) => findDestination(reader, { threadId: resume.threadId ?? undefined })));
+            go(resume.composing ? { screen: 'compose' } : await core.read((reader) => findDestination(reader, { threadId: resume.threadId ?? undefined })));
         } else if (tap) await followTap(tap);
     };
 }

@@ -1,5 +1,6 @@
 import { messageSchema } from '@/schemas/messageSchema';
 import type { Job } from '@/services/deliveryService';
+import { findMessage } from '@/services/messageService';
 import type { Core, Outcome } from '@/services/reconcileService';
 import { askAfterFirstSave } from '@/services/settingsService';
 import { startThread } from '@/services/threadService';
@@ -22,7 +23,7 @@ export async function scheduleMessage(core: Core, id: string, typed: MessageForm
     const form = messageSchema.parse(typed);
     const outcome = await core.apply(async (job): Promise<SaveResult> => {
         const { store, now } = job;
-        const [alreadySaved] = await store.getMessages([id]);
+        const alreadySaved = await findMessage(store, id);
         if (alreadySaved) return { saved: alreadySaved };
 
         const deliverAt = resolveTiming(form.timing, now);
@@ -41,7 +42,7 @@ export async function editMessage(core: Core, id: string, typed: MessageForm): P
     const form = messageSchema.parse(typed);
     return core.apply(async (job): Promise<SaveResult> => {
         const { store, now } = job;
-        const [stored] = await store.getMessages([id]);
+        const stored = await findMessage(store, id);
         if (stored?.status !== 'pending') return { refused: 'not-pending' };
 
         const retimed = !isSameTiming(form.timing, exactTiming(new Date(stored.deliverAt)));

@@ -1,5 +1,6 @@
 import type { Job } from '@/services/deliveryService';
 import type { Core, Outcome } from '@/services/reconcileService';
+import type { Instant } from '@/types/entities';
 import { ignore } from '@/utils/queue';
 
 export async function startThread({ store, now, newId }: Job, senderName: string): Promise<string> {
@@ -37,9 +38,10 @@ export function deleteThread(core: Core, threadId: string): Promise<Outcome> {
     });
 }
 
-export function deleteReceived(core: Core, threadId: string): Promise<Outcome> {
+/** `seenUntil` spares a note that was still pending when the user was asked. */
+export function deleteReceived(core: Core, threadId: string, seenUntil?: Instant | null): Promise<Outcome> {
     return applyAndClearTray(core, threadId, async ({ store }) => {
-        await store.deleteDelivered(threadId);
+        await store.deleteDelivered(threadId, seenUntil);
         await store.deleteThreadIfUnused(threadId);
     });
 }

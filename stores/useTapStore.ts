@@ -1,17 +1,18 @@
 import { create } from 'zustand';
 
 import type { Destination } from '@/services/alertEventService';
+import type { Settings } from '@/types/entities';
 
 interface TapState {
     /** Where a tapped notification leads, held until navigation is ready. */
     destination: Destination | null;
-    openThreadId: string | null;
+    inView: Settings['resume'];
 }
 
-export const useTapStore = create<TapState>(() => ({ destination: null, openThreadId: null }));
+export const useTapStore = create<TapState>(() => ({ destination: null, inView: { threadId: null } }));
 
-/** The thread that the user is in, or on the way to. */
-export function findThreadInView(): string | null {
-    const { destination, openThreadId } = useTapStore.getState();
-    return destination?.screen === 'thread' ? destination.threadId : openThreadId;
+/** Where the user is, or is on the way to. */
+export function findPlace(): Settings['resume'] {
+    const { destination, inView } = useTapStore.getState();
+    return destination?.screen === 'thread' ? { threadId: destination.threadId } : inView;
 }

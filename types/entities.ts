@@ -69,8 +69,8 @@ export interface Settings {
     /** The thread last written to. It may have been deleted since. */
     lastThreadId: string | null;
     lastBackupAt: Instant | null;
-    /** Set only across the restart that follows a change of time zone: the thread to open again, if any. */
-    resume: { threadId: string | null } | null;
+    /** Set only across the restart that follows a change of time zone: where the user was. */
+    resume: { threadId: string | null; composing?: boolean } | null;
 }
 
 /** Compose's timing fields, as typed. */

@@ -42,8 +42,6 @@ export interface Reader {
     getMessages(ids: readonly string[]): Promise<Message[]>;
     /** Every message, a page at a time, in whatever order is quickest. `afterId` ended the page before, in this same turn. */
     listMessages(afterId: string | null, limit: number): Promise<Message[]>;
-    /** Those of the keys that a stored message carries. */
-    findOriginKeys(keys: readonly string[]): Promise<string[]>;
     /** Soonest first. */
     listPending(page: Page): Promise<WithSender<Message>[]>;
     summarizePending(threadId: string): Promise<{ count: number; latest: Instant | null }>;
@@ -77,7 +75,8 @@ export interface Writer extends Reader {
     deliverDue(now: Instant): Promise<number>;
     markThreadRead(threadId: string): Promise<void>;
     deleteMessage(id: string): Promise<void>;
-    deleteDelivered(threadId: string): Promise<void>;
+    /** All of them, or those delivered up to `until`. */
+    deleteDelivered(threadId: string, until?: Instant | null): Promise<void>;
     /** Sets these hints, by message id, and clears every other message's. */
     setNotificationIds(byMessageId: Readonly<Record<string, string>>): Promise<void>;
 

@@ -11,7 +11,9 @@ export const OFFSET_UNITS = ['days', 'hours', 'minutes'] as const;
 const UNIT_MS = { days: DAY_MS, hours: HOUR_MS, minutes: MINUTE_MS };
 
 /** Blank is 0. Anything but a whole number in range is NaN. */
-export function readOffset(text: string, unit: OffsetUnit): number {
+export function readOffset(typed: string, unit: OffsetUnit): number {
+    // Arabic, Persian and full-width number pads have digits of their own.
+    const text = typed.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) => String(digit.charCodeAt(0) % 16));
     return /^\s*\d*\s*$/.test(text) && Number(text) <= MAX_OFFSET[unit] ? Number(text) : NaN;
 }
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 
+import { DELETE_QUESTION } from '@/components/Message/deleteQuestion';
 import { PendingCard } from '@/components/Message/PendingCard';
 import { PendingNotices } from '@/components/Message/PendingNotices';
 import { Button } from '@/components/ui/Button';
@@ -62,8 +63,7 @@ export default function PendingScreen(): ReactNode {
             />
             {deleting && (
                 <ConfirmDialog
-                    title="Delete this message?"
-                    message="It won't be delivered."
+                    {...DELETE_QUESTION}
                     actions={[{ label: 'Delete', kind: 'danger', onPress: () => deleteMessage(core, deleting.id) }]}
                     onClose={() => setDeleting(null)}
                 />

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { ArrivalPreview } from '@/components/Message/ArrivalPreview';
+import { DELETE_QUESTION } from '@/components/Message/deleteQuestion';
 import { PrivateBody } from '@/components/Message/PrivateBody';
 import { SealSection } from '@/components/Message/SealSection';
 import { ThreadSection } from '@/components/Message/ThreadSection';
@@ -15,7 +16,6 @@ import { useMessageEditor } from '@/hooks/useMessageEditor';
 import type { EditorStart } from '@/services/editorService';
 
 const TITLES = { new: 'New message', draft: 'New message', edit: 'Edit message', copy: 'Send again' };
-const DELETE_QUESTION = { title: 'Delete this message?', message: "It won't be delivered." };
 
 interface MessageEditorProps {
     start: EditorStart;

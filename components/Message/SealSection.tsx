@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 
 import { SettingsCard } from '@/components/ui/SettingsCard';
 import { ToggleRow } from '@/components/ui/SettingsRow';
+import { hold } from '@/stores/useHoldStore';
 import type { MessageForm } from '@/types/entities';
 
 export function SealSection(): ReactNode {
     const { field } = useController<MessageForm, 'sealed'>({ name: 'sealed' });
+    // A restart would bring the half-written letter back sealed.
+    useEffect(() => (field.value ? hold('unsavedEditors') : undefined), [field.value]);
     return (
         <SettingsCard>
             <ToggleRow

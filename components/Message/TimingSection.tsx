@@ -68,7 +68,6 @@ export function TimingSection(): ReactNode {
 
 const styles = StyleSheet.create({
     fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-    offset: { flexGrow: 1, minWidth: '28%' },
-    // As wide as its frame, without asking for any width of its own.
-    number: { width: 0, minWidth: '100%', textAlign: 'center' }
+    offset: { flexGrow: 1, flexBasis: '28%' },
+    number: { textAlign: 'center' }
 });

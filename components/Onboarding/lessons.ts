@@ -38,7 +38,7 @@ export const LESSONS: Lesson[] = [
         scene: CHAT,
         points: [
             { icon: 'inbox', label: 'Nothing slips away', detail: 'Notes wait in Pending, then stay in your Inbox.' },
-            { icon: 'bell', label: 'Let your notes ring', detail: 'Your phone will now ask to allow notifications.' }
+            { icon: 'bell', label: 'Let your notes ring', detail: 'Allow notifications when your phone asks.' }
         ]
     }
 ];

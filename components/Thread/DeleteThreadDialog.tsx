@@ -25,7 +25,7 @@ export function DeleteThreadDialog({ thread, pending: { count, latest }, onClose
     const actions: DialogAction[] = [{ label: 'Delete', kind: 'danger', onPress: () => deleteThread(core, thread.id) }];
     if (latest !== null) {
         message += ` That includes ${countOf(count, 'pending note')}, ${count === 1 ? 'due' : 'the latest due'} ${formatDay(new Date(latest), today)}.`;
-        actions.push({ label: 'Delete received only', kind: 'outlined', onPress: () => deleteReceived(core, thread.id) });
+        actions.push({ label: 'Delete received only', kind: 'outlined', onPress: () => deleteReceived(core, thread.id, thread.lastDeliveredAt) });
     }
     return (
         <ConfirmDialog

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { Button, type ButtonKind } from '@/components/ui/Button';
@@ -28,6 +28,9 @@ interface DialogProps {
 
 /** Shows for as long as it is mounted. */
 export function Dialog({ title, message, children, actions, onDismiss }: DialogProps): ReactNode {
+    // In points: on iOS Paper shares a style between two nested views, and a percentage would apply twice.
+    const { width } = useWindowDimensions();
+    const size = { width: Math.min(420, width * 0.9) };
     useOverlay(onDismiss);
     useAnnouncement(title);
     return (
@@ -43,11 +46,12 @@ export function Dialog({ title, message, children, actions, onDismiss }: DialogP
                     <PaperDialog
                         visible
                         dismissable={onDismiss !== undefined}
-                        style={styles.dialog}
+                        style={[styles.dialog, size]}
                         onDismiss={onDismiss}
                     >
                         <ScrollView
                             keyboardShouldPersistTaps="handled"
+                            style={styles.scroller}
                             contentContainerStyle={styles.content}
                         >
                             <Text
@@ -103,7 +107,8 @@ export function ConfirmDialog({ actions, cancelLabel = 'Cancel', children, onClo
 
 const styles = StyleSheet.create({
     aboveKeyboard: { flex: 1 },
-    dialog: { borderRadius: RADIUS.panel, width: '90%', maxWidth: 420, maxHeight: '90%', alignSelf: 'center', marginHorizontal: 0, marginVertical: 0 },
+    dialog: { borderRadius: RADIUS.panel, maxHeight: '100%', alignSelf: 'center', marginHorizontal: 0, marginVertical: 16 },
+    scroller: { flexGrow: 0 },
     content: { paddingHorizontal: 20, paddingBottom: 20, gap: 10 },
     actions: { gap: 10, marginTop: 8 },
     sideBySide: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.button,
         borderWidth: 1.5
     },
-    words: { flexGrow: 1, flexShrink: 1 }
+    // Growing, it would make Yoga measure a wrapping row of frames as two lines.
+    words: { flexShrink: 1, marginEnd: 'auto' }
 });

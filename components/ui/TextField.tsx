@@ -29,6 +29,8 @@ export function TextField({ label, labelHidden = false, error, invalid = error !
             {!labelHidden && (
                 <Text
                     aria-hidden
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
                     variant="label"
                     color="textMuted"
                 >

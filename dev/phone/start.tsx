@@ -8,7 +8,7 @@ import type { Phone } from '@/dev/phone/types';
 import { PhoneScreen } from '@/dev/screen/PhoneScreen';
 import { BrowserPicker } from '@/dev/stand-ins/BrowserPicker';
 import { clock } from '@/dev/stand-ins/clock';
-import { claimDatabase, openDatabase } from '@/dev/stand-ins/database';
+import { claimDatabase, hasDatabase, openDatabase } from '@/dev/stand-ins/database';
 import { files } from '@/dev/stand-ins/files';
 import { readHabits } from '@/dev/stand-ins/habits';
 import { keepFiringAlerts, scheduler } from '@/dev/stand-ins/notifications';
@@ -25,6 +25,7 @@ export function startPhone(): { phone: Phone; Screen: ComponentType } {
             keepFiringAlerts();
             return openDatabase();
         },
+        hasDatabase,
         scheduler,
         clock,
         newId: () => crypto.randomUUID(),

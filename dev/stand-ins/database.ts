@@ -8,6 +8,7 @@ const LOCK_NAME = 'morrowpost-database';
 const LOCK_ATTEMPTS = 15;
 const LOCK_PAUSE_MS = 100;
 const RELOADED_KEY = 'morrowpost-reloaded-for-files';
+const CREATED_KEY = 'morrowpost-database-created';
 // Chromium gives the busy worker of a closed page two seconds to stop.
 const WORKER_EXIT_MS = 2500;
 
@@ -54,10 +55,14 @@ async function unlessFailing<Result>(write: () => Promise<Result>): Promise<Resu
     return write();
 }
 
+/** A page cannot look for a file without waiting. */
+export const hasDatabase = (): boolean => localStorage.getItem(CREATED_KEY) !== null;
+
 /** The real repository, with writes that can be made to fail. */
 export async function openDatabase(): Promise<Repository> {
     const repository = await openRepository().catch(recoverFromTakenFiles);
     sessionStorage.removeItem(RELOADED_KEY);
+    localStorage.setItem(CREATED_KEY, 'yes');
     return {
         ...repository,
         transaction: (work) => unlessFailing(() => repository.transaction(work)),

@@ -41,7 +41,6 @@ export function createReader(db: SqlConnection): Reader {
         getMessages: (ids) => all(MESSAGES.fields, `FROM messages WHERE id ${IN_LIST}`, JSON.stringify(ids)),
         listMessages: (afterId, limit) =>
             all(MESSAGES.fields, 'FROM messages WHERE rowid > coalesce((SELECT rowid FROM messages WHERE id = ?), 0) ORDER BY rowid LIMIT ?', afterId, limit),
-        findOriginKeys: async (keys) => (await all<{ key: string }>(`'key', originKey`, `FROM messages WHERE originKey ${IN_LIST}`, JSON.stringify(keys))).map(({ key }) => key),
         listPending: ({ limit, offset }) => all(`${MESSAGES.fields}, ${SENDER}`, `FROM messages WHERE status = 'pending' ${OLDEST_FIRST} LIMIT ? OFFSET ?`, limit, offset),
         summarizePending: (threadId) => only(`'count', count(*), 'latest', max(deliverAt)`, `FROM messages WHERE threadId = ? AND status = 'pending'`, threadId),
 

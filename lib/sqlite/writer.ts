@@ -65,8 +65,8 @@ export function createWriter(db: SqlConnection): Writer {
             await run('DELETE FROM messages WHERE id = ?', id);
             await redateThreads(before);
         },
-        deleteDelivered: async (threadId) => {
-            await run(`DELETE FROM messages WHERE threadId = ? AND status = 'delivered'`, threadId);
+        deleteDelivered: async (threadId, until = null) => {
+            await run(`DELETE FROM messages WHERE threadId = ? AND status = 'delivered' AND deliverAt <= coalesce(?, deliverAt)`, threadId, until);
             await redateThreads([{ threadId }]);
         },
         setNotificationIds: async (byMessageId) => {

@@ -75,11 +75,13 @@ test("the splash is one colour in both themes, and Android's dialogs take the pa
     assert.match(readResource('values/styles.xml'), /name="colorAccent">@color\/colorAccent</);
 });
 
-test('iOS has the name, both themes, scenes and iPads', () => {
+test('iOS has the name, both themes and iPads, and starts its JavaScript without a window', () => {
     const plist = read('ios/Morrowpost/Info.plist');
     assert.match(plist, /CFBundleDisplayName<\/key>\s*<string>Morrowpost</);
     assert.match(plist, /UIUserInterfaceStyle<\/key>\s*<string>Automatic</);
-    assert.match(plist, /UIApplicationSceneManifest/);
+    // Under scenes, a notification action that launches the app would run no JavaScript.
+    assert.doesNotMatch(plist, /UIApplicationSceneManifest/);
+    assert.match(plist, /UISupportedInterfaceOrientations~ipad[^]*?LandscapeLeft/);
     assert.match(read('ios/Morrowpost.xcodeproj/project.pbxproj'), /PRODUCT_BUNDLE_IDENTIFIER = "?app\.morrowpost"?;[^]*TARGETED_DEVICE_FAMILY = "1,2"/);
 });
 

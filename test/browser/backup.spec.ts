@@ -35,7 +35,7 @@ test('export, Delete all data, import, and the notes arrive on time', async ({ a
     await expect(app.text('None made on this phone yet')).toBeVisible();
     await app.button('Export backup').click();
     const file = await download(page);
-    await expect(app.text(/^Mon 13 Oct, 10:0\d$/)).toBeVisible();
+    await expect(app.text(/^Last backup: Mon 13 Oct, 10:0\d$/)).toBeVisible();
 
     await app.button('Delete all data').click();
     await app.confirm('Delete');

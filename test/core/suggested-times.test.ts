@@ -1,5 +1,5 @@
 import { setZone } from '@/test/support/zone';
-import { resolveTiming } from '@/utils/delivery-time';
+import { readOffset, resolveTiming } from '@/utils/delivery-time';
 import { toLocalDate, toTimeOfDay } from '@/utils/local-time';
 import { quickTimes } from '@/utils/quick-times';
 import { findTimeInText } from '@/utils/time-in-text';
@@ -40,4 +40,8 @@ test.each([
 ])('on a Monday at 10:00, "%s" suggests %s', (text, expected) => {
     const now = new Date('2025-10-13T10:00');
     expect(wallClock(findTimeInText(text, now, true), now)).toBe(expected);
+});
+
+test.each(['١٥', '۱۵', '１５'])('%s, from another number pad, is 15 minutes', (typed) => {
+    expect(readOffset(typed, 'minutes')).toBe(15);
 });

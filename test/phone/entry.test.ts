@@ -71,3 +71,34 @@ test('after travel the app restarts its own JavaScript, once', async () => {
     await app.settle(3 * 60_000);
     expect(app.expo.reloadAppAsync).toHaveBeenCalledTimes(1);
 });
+
+test('the restart after travel waits for a letter being sealed, and then comes back to what was being written', async () => {
+    await app.press('New message');
+    await app.fire(app.screen.getByLabelText('Message'), 'changeText', 'Half a thought');
+    await app.press('Seal this letter', 'switch');
+    app.system.travelTo('Asia/Tokyo');
+    await app.settle(3 * 60_000);
+    expect(app.expo.reloadAppAsync).not.toHaveBeenCalled();
+
+    await app.press('Seal this letter', 'switch');
+    expect(app.expo.reloadAppAsync).toHaveBeenCalledTimes(1);
+    app.screen.unmount();
+    app = await startEntry(app.database);
+    await app.settle();
+    expect(app.screen.getByLabelText('Message').props.value).toBe('Half a thought');
+});
+
+test('the other tabs and their screens open', async () => {
+    const openTab = (name) => app.press(name, isAndroid ? 'tab' : 'button');
+    await openTab(/Routines/);
+    await app.press('Create routine');
+    await app.fire(app.screen.getByLabelText('Message'), 'changeText', 'Stretch');
+    await app.press('Weekends');
+    await app.press('Save');
+    expect(app.screen.getByText('Next: Sat 6 Jun, 9:00 AM')).toBeTruthy();
+
+    await openTab(/Settings/);
+    await app.press(/Will my notes ring/);
+    expect(app.screen.getByText('2 alerts armed')).toBeTruthy();
+    expect(app.screen.queryAllByText('Exact alarms are allowed')).toHaveLength(isAndroid ? 1 : 0);
+});

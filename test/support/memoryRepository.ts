@@ -60,7 +60,6 @@ function createReader(state: State): Reader {
             const rest = state.messages.filter(({ id }) => id > (afterId ?? ''));
             return rest.sort(by(({ id }) => [id])).slice(0, limit);
         },
-        findOriginKeys: async (keys) => state.messages.map(({ originKey }) => originKey).filter((key) => keys.includes(key)),
         listPending: async (page) => pageOf(inOrder('pending'), page).map(withSender),
         summarizePending: async (threadId) => {
             const pending = inOrder('pending', threadId);
@@ -137,7 +136,7 @@ function createWriter(state: State): Writer {
                 () => ({ read: true })
             ),
         deleteMessage: async (id) => removeMessages((message) => message.id === id),
-        deleteDelivered: async (id) => removeMessages(({ status, threadId }) => status === 'delivered' && threadId === id),
+        deleteDelivered: async (id, until) => removeMessages(({ status, threadId, deliverAt }) => status === 'delivered' && threadId === id && deliverAt <= (until ?? deliverAt)),
         setNotificationIds: async (hints) => void (state.messages = state.messages.map((message) => ({ ...message, notificationId: hints[message.id] ?? null }))),
 
         putRoutines: async (routines) => {

@@ -1,7 +1,7 @@
 /** Runs in the page, and describes each layout fault that it finds there. */
 export function findLayoutFaults() {
     const faults = [];
-    const shown = [...document.querySelectorAll('main *')].filter((element) => element.checkVisibility() && !element.closest('[inert]'));
+    const shown = [...document.querySelectorAll('main *')].filter((element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest('[inert]'));
     const report = (fault, element) => faults.push(`${fault}: ${(element.ariaLabel || element.textContent).slice(0, 40)}`);
     const ancestors = (element) => (element.parentElement ? [element.parentElement, ...ancestors(element.parentElement)] : []);
 

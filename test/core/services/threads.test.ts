@@ -40,6 +40,14 @@ describe('deleting a thread', () => {
         expect(await app.inbox()).toMatchObject([{ id: threadId, unreadCount: 2 }]);
     });
 
+    test('with "received only" keeps a note that fell due while the user was deciding', async () => {
+        const { threadId } = await busyThread();
+        const [{ lastDeliveredAt }] = await app.inbox();
+        app.clock.set('2026-06-02T00:00');
+        await deleteReceived(app.core, threadId, lastDeliveredAt);
+        expect(await app.inbox()).toMatchObject([{ id: threadId, unreadCount: 2 }]);
+    });
+
     test('gives its routines one fresh thread of the same name, seen from the next delivery', async () => {
         const { id, threadId } = await app.addRoutine({ senderName: 'Coach' });
         await app.addRoutine({ senderName: 'Coach', timeOfDay: '21:00' }, id);

@@ -7,9 +7,9 @@ import { setZone } from '@/test/support/zone';
 const STEPS = 10;
 
 /** Runs the production entry in a fresh runtime, with only native modules replaced. It is 08:00 on Monday 1 June 2026, in New York. */
-export async function startEntry() {
+export async function startEntry(earlierDatabase?) {
     jest.useRealTimers();
-    const database = await openSqlJs();
+    const database = earlierDatabase ?? (await openSqlJs());
     const system = Object.assign(createSystem(), { zone: 'America/New_York', appState: 'foreground' });
     const dialogs = { Date: { open: jest.fn() }, Time: { open: jest.fn() } };
     const expo = { registerRootComponent: jest.fn(), reloadAppAsync: jest.fn(async () => {}) };
@@ -18,7 +18,7 @@ export async function startEntry() {
     jest.doMock('expo', () => ({ ...jest.requireActual('expo'), ...expo }));
     jest.doMock('expo-sqlite', () => ({ openDatabaseAsync: async () => database }));
     jest.doMock('expo-crypto', () => ({ randomUUID }));
-    jest.doMock('expo-font', () => ({ useFonts: () => [true, null] }));
+    jest.doMock('expo-font', () => ({ loadAsync: async () => {} }));
     jest.doMock('expo-intent-launcher', () => ({}));
     jest.doMock('expo-localization', () => ({
         getCalendars: () => [{ timeZone: system.zone, uses24hourClock: false, firstWeekday: 1 }],
@@ -44,6 +44,8 @@ export async function startEntry() {
     /** In steps, since React holds its updates back until each step ends. */
     const settle = async (milliseconds = 2000) => {
         for (let step = 0; step < STEPS; step++) await act(() => jest.advanceTimersByTimeAsync(milliseconds / STEPS));
+        // A browser draws bare text in a view. A phone does not.
+        expect(screen.UNSAFE_root.findAllByType('View').flatMap(({ children }) => children.filter((child) => typeof child === 'string'))).toEqual([]);
     };
     const fire = async (element, event: string, ...data) => {
         fireEvent(element, event, ...data);
@@ -52,6 +54,7 @@ export async function startEntry() {
     await settle();
 
     return {
+        database,
         system,
         dialogs,
         expo,

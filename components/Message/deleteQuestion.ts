@@ -1,0 +1,1 @@
+export const DELETE_QUESTION = { title: 'Delete this message?', message: "It won't be delivered." };
