@@ -95,6 +95,8 @@ test('the other tabs and their screens open', async () => {
     await app.fire(app.screen.getByLabelText('Message'), 'changeText', 'Stretch');
     await app.press('Weekends');
     await app.press('Save');
+    app.system.permissionDialogs.pop()(true);
+    await app.settle();
     expect(app.screen.getByText('Next: Sat 6 Jun, 9:00 AM')).toBeTruthy();
 
     await openTab(/Settings/);
