@@ -7,7 +7,8 @@ export const MAX_BODY_CHARACTERS = 2000;
 export const MAX_NAME_CHARACTERS = 40;
 /** Longer text is refused without being counted. */
 export const MAX_TEXT_UNITS = 32_000;
-export const SNIPPET_LENGTH = 160;
+/** More than two lines hold on a tablet. */
+export const SNIPPET_LENGTH = 260;
 
 export const MAX_OFFSET = { days: 3650, hours: 23, minutes: 59 } as const;
 export const MIN_LEAD_MS = 1 * MINUTE_MS;

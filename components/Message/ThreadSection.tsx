@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,18 @@ export function ThreadSection({ threads }: ThreadSectionProps): ReactNode {
     const habits = useLocalHabits();
     const { field } = useController<MessageForm, 'threadId'>({ name: 'threadId' });
     const [options] = useState(() => [NEW_THREAD, ...labelThreads(threads, clock.now(), habits)]);
+    const items = useMemo(
+        () =>
+            options.map(({ id, label }) => (
+                <Picker.Item
+                    key={id}
+                    value={id}
+                    label={label}
+                    fontFamily={FONTS.regular}
+                />
+            )),
+        [options]
+    );
     const selected = options.find(({ id }) => id === field.value) ?? NEW_THREAD;
     // On iOS the picker is a tall wheel, so it stays folded until it is wanted.
     const isWheel = Platform.OS === 'ios';
@@ -55,14 +67,7 @@ export function ThreadSection({ threads }: ThreadSectionProps): ReactNode {
                         itemStyle={[styles.item, { color: palette.text }]}
                         onValueChange={(id) => field.onChange(id === NEW_THREAD.id ? null : id)}
                     >
-                        {options.map(({ id, label }) => (
-                            <Picker.Item
-                                key={id}
-                                value={id}
-                                label={label}
-                                fontFamily={FONTS.regular}
-                            />
-                        ))}
+                        {items}
                     </Picker>
                 </View>
             )}

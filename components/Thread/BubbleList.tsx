@@ -35,6 +35,7 @@ export function BubbleList({ messages, foundId, menuFor, onTopReached, onBottomR
                     {...item}
                 />
             )}
+            drawDistance={250}
             onStartReachedThreshold={1}
             onEndReachedThreshold={1}
             onStartReached={onTopReached}

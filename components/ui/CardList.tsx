@@ -35,7 +35,7 @@ export function CardList<Row extends { id: string }>({ list, subject, header, em
             contentContainerStyle={styles.content}
             initialNumToRender={Math.ceil(useWindowDimensions().height / WINDOW_PER_ROW)}
             maxToRenderPerBatch={4}
-            windowSize={5}
+            windowSize={4}
             keyboardShouldPersistTaps="handled"
             onEndReached={list.loadMore}
         />

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { RADIUS } from '@/constants/metrics';
+import { COLUMN, RADIUS } from '@/constants/metrics';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
 import { hideToast, useToastStore } from '@/stores/useToastStore';
@@ -55,7 +55,7 @@ export function Toast(): ReactNode {
 
 const styles = StyleSheet.create({
     place: { position: 'absolute', start: 8, end: 8, alignItems: 'center', pointerEvents: 'none' },
-    wrapper: { position: 'relative', maxWidth: 480 },
+    wrapper: { position: 'relative', maxWidth: COLUMN.maxWidth },
     toast: { borderRadius: RADIUS.input },
     row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     text: { flex: 1 }
