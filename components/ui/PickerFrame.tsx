@@ -63,9 +63,9 @@ const styles = StyleSheet.create({
         minHeight: 62,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 10,
+        gap: 8,
         paddingVertical: 8,
-        paddingHorizontal: 12,
+        paddingHorizontal: 10,
         borderRadius: RADIUS.button,
         borderWidth: 1.5
     },
