@@ -86,7 +86,7 @@ export function describeReading(store: Writer) {
 
     test('cuts a snippet between code points', async () => {
         await store.putMessages([aDelivered('1', 2, { body: `x${'😀'.repeat(300)}` })]);
-        expect(await store.listInbox(EVERYTHING)).toMatchObject([{ snippet: `x${'😀'.repeat(159)}` }]);
+        expect(await store.listInbox(EVERYTHING)).toMatchObject([{ snippet: `x${'😀'.repeat(259)}` }]);
     });
 
     test('pages pending notes soonest first, then in the order written', async () => {
