@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useAppFonts } from '@/hooks/useAppFonts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDevice } from '@/hooks/useDevice';
 import { useStoredPages, useTotals } from '@/hooks/useStored';
@@ -22,6 +23,8 @@ export default function InboxScreen(): ReactNode {
     const { navigate } = useAppNavigation();
     const threads = useStoredPages(['inbox'], (reader, page) => reader.listInbox(page));
     const totals = useTotals();
+    // Until then the Inbox is hidden, and on iOS a hidden row has no native view for its swipe to attach to.
+    const hasFonts = useAppFonts();
     const { write, error } = useWrite();
     const [deleting, setDeleting] = useState<ThreadToDelete | null>(null);
 
@@ -42,7 +45,7 @@ export default function InboxScreen(): ReactNode {
                 error={error}
             />
             <CardList
-                list={threads}
+                list={hasFonts ? threads : { ...threads, data: undefined }}
                 renderRow={(thread) => (
                     <ThreadCard
                         thread={thread}
