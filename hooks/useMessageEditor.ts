@@ -9,7 +9,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useStored } from '@/hooks/useStored';
 import { useWrite } from '@/hooks/useWrite';
 import { messageSchema, PAST_TIME_MESSAGE } from '@/schemas/messageSchema';
-import { editMessage, type SaveResult, scheduleMessage } from '@/services/composeService';
+import { editMessage, scheduleMessage } from '@/services/composeService';
 import type { EditorStart } from '@/services/editorService';
 import { deleteMessage, findMessage } from '@/services/messageService';
 import type { MessageForm } from '@/types/entities';
@@ -48,15 +48,13 @@ export function useMessageEditor({ kind, messageId, values }: EditorStart): Mess
         navigation.popTo('Tabs', { screen: 'Pending' });
     };
 
-    const onStored = (result: SaveResult): void => {
-        if ('saved' in result) finish();
-        else if (result.refused === 'past') form.setError('timing.mode', { message: PAST_TIME_MESSAGE });
-    };
-
     const submit = async (typed: MessageForm): Promise<void> => {
-        const options = { keepDraft: !usesDraft, onStored };
-        const outcome = editedId !== null && !hasArrived ? await editMessage(core, editedId, typed, options) : await scheduleMessage(core, newId, typed, options);
-        if ('saved' in outcome.result) afterSave(outcome, new Date(outcome.result.saved.deliverAt));
+        const outcome = editedId !== null && !hasArrived ? await editMessage(core, editedId, typed) : await scheduleMessage(core, newId, typed, { keepDraft: !usesDraft });
+        if ('saved' in outcome.result) {
+            afterSave(outcome, new Date(outcome.result.saved.deliverAt));
+            return finish();
+        }
+        if (outcome.result.refused === 'past') form.setError('timing.mode', { message: PAST_TIME_MESSAGE });
     };
 
     const save = async (): Promise<void> => {

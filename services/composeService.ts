@@ -11,11 +11,6 @@ import { newMessage } from '@/utils/new-message';
 /** A refusal is a result, since throwing would roll back the deliveries made in the same transaction. */
 export type SaveResult = { saved: Message } | { refused: 'past' | 'not-pending' };
 
-interface SaveOptions {
-    keepDraft?: boolean;
-    onStored?(result: SaveResult): void;
-}
-
 async function chooseThread(job: Job, { threadId, senderName }: MessageForm): Promise<string> {
     const existing = threadId === null ? null : await job.store.getThread(threadId);
     const lastThreadId = existing?.id ?? (await startThread(job, senderName));
@@ -24,9 +19,9 @@ async function chooseThread(job: Job, { threadId, senderName }: MessageForm): Pr
 }
 
 /** The caller chooses the id, so saving the same form twice makes one note. */
-export async function scheduleMessage(core: Core, id: string, typed: MessageForm, { keepDraft, onStored }: SaveOptions = {}): Promise<Outcome<SaveResult>> {
+export async function scheduleMessage(core: Core, id: string, typed: MessageForm, { keepDraft = false } = {}): Promise<Outcome<SaveResult>> {
     const form = messageSchema.parse(typed);
-    const save = async (job: Job): Promise<SaveResult> => {
+    const outcome = await core.apply(async (job): Promise<SaveResult> => {
         const { store, now } = job;
         const alreadySaved = await findMessage(store, id);
         if (alreadySaved) return { saved: alreadySaved };
@@ -39,14 +34,13 @@ export async function scheduleMessage(core: Core, id: string, typed: MessageForm
         await store.putMessages([saved]);
         if (!keepDraft) await store.setDraft(null);
         return { saved };
-    };
-    const outcome = await core.apply(save, { onStored });
+    });
     return 'saved' in outcome.result ? askAfterFirstSave(core, outcome) : outcome;
 }
 
-export async function editMessage(core: Core, id: string, typed: MessageForm, { onStored }: SaveOptions = {}): Promise<Outcome<SaveResult>> {
+export async function editMessage(core: Core, id: string, typed: MessageForm): Promise<Outcome<SaveResult>> {
     const form = messageSchema.parse(typed);
-    const save = async (job: Job): Promise<SaveResult> => {
+    return core.apply(async (job): Promise<SaveResult> => {
         const { store, now } = job;
         const stored = await findMessage(store, id);
         if (stored?.status !== 'pending') return { refused: 'not-pending' };
@@ -60,8 +54,7 @@ export async function editMessage(core: Core, id: string, typed: MessageForm, { 
         await store.putMessages([saved]);
         await store.deleteThreadIfUnused(stored.threadId);
         return { saved };
-    };
-    return core.apply(save, { onStored });
+    });
 }
 
 /** Queued, so it cannot land after the Save or the wipe that clears it. Nothing falls due because of a draft. */

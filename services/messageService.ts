@@ -16,14 +16,13 @@ export async function findAlertedNote(reader: Reader, { threadId, messageId, rou
     return threadId && routineId ? reader.findLatestOccurrence(threadId, routineId, now.toISOString()) : null;
 }
 
-export function deleteMessage(core: Core, id: string, onStored?: () => void): Promise<Outcome> {
-    const remove = async ({ store }: Job): Promise<void> => {
+export function deleteMessage(core: Core, id: string): Promise<Outcome> {
+    return core.apply(async ({ store }) => {
         const message = await findMessage(store, id);
         if (!message) return;
         await store.deleteMessage(id);
         await store.deleteThreadIfUnused(message.threadId);
-    };
-    return core.apply(remove, { onStored });
+    });
 }
 
 function copyForLater({ now, newId }: Job, { threadId, body, sealed, status }: Message, delay: ResendDelay): Message {

@@ -18,9 +18,7 @@ export interface Outcome<Result = void> {
     alertFailed: boolean;
 }
 
-interface ChangeOptions<Result> {
-    /** Called once the change is safe, for a screen that should move on while the alerts are armed. */
-    onStored?(result: Result): void;
+interface ChangeNeeds {
     /** Routines must first write what they owe, even by a stale zone. Otherwise they wait for the restart, so as not to be early. */
     settledRoutines?: boolean;
 }
@@ -33,7 +31,7 @@ export interface Core extends Omit<CoreParts, 'openRepository'> {
     /** Delivers what is due, then makes the armed alerts match the database. */
     reconcile(cue?: AlertCue): Promise<Outcome>;
     /** A reconcile that makes the user's change in the same transaction, after delivering. */
-    apply<Result>(change: (job: Job) => Promise<Result>, options?: ChangeOptions<Result>): Promise<Outcome<Result>>;
+    apply<Result>(change: (job: Job) => Promise<Result>, needs?: ChangeNeeds): Promise<Outcome<Result>>;
     /** Takes a turn in the queue without reconciling. */
     enqueue<Result>(work: (repository: Repository) => Promise<Result>): Promise<Result>;
     subscribe(listener: (event: CoreEvent) => void): () => void;
@@ -55,7 +53,7 @@ export function createCore({ openRepository, scheduler, clock, newId }: CorePart
 
     const enqueue: Core['enqueue'] = (work) => queue(async () => work(await open()));
 
-    const run = <Result>(change: (job: Job) => Promise<Result>, isChange: boolean, cue: AlertCue & ChangeOptions<Result> = {}): Promise<Outcome<Result>> =>
+    const run = <Result>(change: (job: Job) => Promise<Result>, isChange: boolean, cue: AlertCue & ChangeNeeds = {}): Promise<Outcome<Result>> =>
         enqueue(async (repository) => {
             const now = clock.now();
             const { delivered, result } = await repository.transaction(async (store) => {
@@ -64,7 +62,6 @@ export function createCore({ openRepository, scheduler, clock, newId }: CorePart
                 return { delivered: await deliverEverythingDue(job, withRoutines), result: await change(job) };
             });
             if (delivered || isChange) emit({ kind: 'stored' });
-            cue.onStored?.(result);
 
             // The change is safe by now, so nothing here may make it look as if it failed.
             const report = await alerts.sync(repository, now, cue).catch(() => null);
@@ -82,7 +79,7 @@ export function createCore({ openRepository, scheduler, clock, newId }: CorePart
             alerts.heed(cue);
             return run(async () => {}, false, cue);
         },
-        apply: (change, options) => run(change, true, options),
+        apply: (change, needs) => run(change, true, needs),
         subscribe: (listener) => {
             listeners.add(listener);
             return () => listeners.delete(listener);

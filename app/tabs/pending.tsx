@@ -24,7 +24,6 @@ export default function PendingScreen(): ReactNode {
     const totals = useTotals();
     const [deleting, setDeleting] = useState<PendingRow | null>(null);
 
-    const close = (): void => setDeleting(null);
     const handleOpen = useCallback(({ id }: PendingRow) => navigate('EditMessage', { messageId: id }), [navigate]);
 
     return (
@@ -65,8 +64,8 @@ export default function PendingScreen(): ReactNode {
             {deleting && (
                 <ConfirmDialog
                     {...DELETE_QUESTION}
-                    actions={[{ label: 'Delete', kind: 'danger', onPress: () => deleteMessage(core, deleting.id, close) }]}
-                    onClose={close}
+                    actions={[{ label: 'Delete', kind: 'danger', onPress: () => deleteMessage(core, deleting.id) }]}
+                    onClose={() => setDeleting(null)}
                 />
             )}
         </Screen>

@@ -119,7 +119,7 @@ export default function ThreadScreen({ route, navigation }: ScreenProps<'Thread'
                 <ConfirmDialog
                     title="Delete this message?"
                     message="This can't be undone."
-                    actions={[{ label: 'Delete', kind: 'danger', onPress: () => deleteMessage(core, question.messageId, close) }]}
+                    actions={[{ label: 'Delete', kind: 'danger', onPress: () => deleteMessage(core, question.messageId) }]}
                     onClose={close}
                 />
             )}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
@@ -91,14 +91,8 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'onDismiss'> {
 /** Adds Cancel. It closes once the chosen action has worked, and otherwise says that it failed. */
 export function ConfirmDialog({ actions, cancelLabel = 'Cancel', children, onClose, ...rest }: ConfirmDialogProps): ReactNode {
     const { writeOnce, error } = useWrite();
-    // An action may close the dialog before it has finished, and by then another may be open.
-    const isOpen = useRef(true);
-    useEffect(() => {
-        Keyboard.dismiss();
-        isOpen.current = true;
-        return () => void (isOpen.current = false);
-    }, []);
-    const closing = actions.map((action) => ({ ...action, onPress: async () => (await writeOnce(action.onPress)) && isOpen.current && onClose() }));
+    useEffect(() => Keyboard.dismiss(), []);
+    const closing = actions.map((action) => ({ ...action, onPress: async () => (await writeOnce(action.onPress)) && onClose() }));
     return (
         <Dialog
             actions={[{ label: cancelLabel, kind: 'outlined', onPress: onClose }, ...closing]}
