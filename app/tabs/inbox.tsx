@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 
 import { DeleteThreadDialog, type ThreadToDelete } from '@/components/Thread/DeleteThreadDialog';
 import { ThreadCard } from '@/components/Thread/ThreadCard';
@@ -24,7 +24,7 @@ export default function InboxScreen(): ReactNode {
     const threads = useStoredPages(['inbox'], (reader, page) => reader.listInbox(page));
     const totals = useTotals();
     // Until then the Inbox is hidden, and on iOS a hidden row has no native view for its swipe to attach to.
-    const hasFonts = useAppFonts();
+    const hasFonts = useDeferredValue(useAppFonts());
     const { write, error } = useWrite();
     const [deleting, setDeleting] = useState<ThreadToDelete | null>(null);
 
