@@ -32,9 +32,10 @@ export async function scrollTo(target: Locator, direction: 'up' | 'down') {
     await expect(async () => {
         await page.mouse.wheel(0, height * (direction === 'up' ? -0.6 : 0.6));
         await expect(target).toBeAttached({ timeout: 100 });
+        // A page that has just loaded makes the list hold its place, which can undo this.
+        await target.scrollIntoViewIfNeeded({ timeout: 2000 });
+        await expect(target).toBeInViewport({ timeout: 2000 });
     }).toPass({ intervals: [0], timeout: 60_000 });
-    await target.scrollIntoViewIfNeeded();
-    await expect(target).toBeInViewport();
 }
 
 /** In a browser, React Native's AppState follows the page's visibility. */
