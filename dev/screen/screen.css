@@ -149,8 +149,8 @@
     }
 }
 
-/* A phone keeps a covered screen laid out. Taken out of the layout, its list would lose its place. */
-.app [aria-hidden='true'][style*='display: none'] {
+/* A phone keeps a covered screen or tab laid out. Taken out of the layout, its list would lose its place. */
+.app div[style*='display: none'] {
     display: flex !important;
     visibility: hidden;
 }
