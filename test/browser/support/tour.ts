@@ -67,6 +67,8 @@ export async function tour(page: Page, inspect: (place: string) => Promise<void>
     await stop('compose', app.button(/^Fri/));
     await app.button('Back').click();
     await app.button('New message').click();
+    // The suggestion comes a moment after the draft, and moves everything below it.
+    await expect(app.button(/^Fri/)).toBeVisible();
     await app.field('Thread').selectOption('New thread');
     await app.setTiming({ hours: 99 });
     await stop('draft with an error', page.getByRole('alert'));
