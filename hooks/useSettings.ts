@@ -12,7 +12,7 @@ export function useSettingsQuery(): UseQueryResult<Settings> {
     return useQuery(query);
 }
 
-/** The root shows no screen before the settings are read, so no first frame is drawn on a guess. */
+/** Never a guess. Only the Inbox and the tutorial are built before the settings are read, so they must not use this. */
 export function useSettings(): Settings {
     const { data } = useSettingsQuery();
     if (!data) throw new Error('A screen was shown before the settings were read');

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { MINUTE_MS } from '@/constants/limits';
 import type { BackupFiles, PickedFile } from '@/types/backup';
-import { yieldToScreen } from '@/utils/backup-pause';
+import { yieldToScreen } from '@/utils/sleep';
 
 const COPY_LIFETIME_MS = 10 * MINUTE_MS;
 const SLICE_BYTES = 500_000;

@@ -11,7 +11,7 @@ import {
 } from '@/schemas/backupSchema';
 import { type Backup, BackupError, type PickedFile } from '@/types/backup';
 import { foreignFile, parseBackupJson, unreadableFile } from '@/utils/backup-json';
-import { yieldToScreen } from '@/utils/backup-pause';
+import { yieldToScreen } from '@/utils/sleep';
 import { formatCount } from '@/utils/text';
 
 const fieldOf = (record: unknown, field: string | number): unknown => (record as Record<string, unknown> | null)?.[field];

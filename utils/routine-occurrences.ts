@@ -2,6 +2,7 @@ import { getISODay } from 'date-fns/getISODay';
 
 import { EVERY_DAY } from '@/constants/defaults';
 import type { LocalDate, RoutineRule } from '@/types/entities';
+import type { AlertRepeat } from '@/types/scheduler';
 import { atLocalTime, noonAfterDays, toLocalDate } from '@/utils/local-time';
 
 export interface Occurrence {
@@ -32,6 +33,10 @@ export function firstOccurrence(rule: RoutineRule, after: Date, notBefore: Local
 
 export function nextOccurrence(rule: RoutineRule, after: Date, notBefore?: LocalDate): Date {
     return firstOccurrence(rule, after, notBefore).at;
+}
+
+export function nextFiring({ weekday, hour, minute }: AlertRepeat, after: Date): Date {
+    return nextOccurrence({ weekdays: weekday ? [weekday] : EVERY_DAY, timeOfDay: `${hour}:${minute}` }, after);
 }
 
 /** Every occurrence in (after, until], in the device's zone. */

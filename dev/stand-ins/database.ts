@@ -2,6 +2,7 @@ import { usePhoneState } from '@/dev/phone/state';
 import { openRepository } from '@/lib/sqlite/openRepository';
 import { type Repository, StorageError } from '@/types/repository';
 import { ignore } from '@/utils/queue';
+import { sleep } from '@/utils/sleep';
 
 const LOCK_NAME = 'morrowpost-database';
 // Counted, not timed, so that neither a slow start nor a test's clock can use up the wait.
@@ -14,7 +15,6 @@ const WORKER_EXIT_MS = 2500;
 
 let holdsLock = false;
 
-const pause = (milliseconds: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, milliseconds));
 const untilPageCloses = (): Promise<never> => new Promise(ignore);
 
 function tryLock(): Promise<boolean> {
@@ -34,7 +34,7 @@ export async function claimDatabase(): Promise<void> {
         holdsLock ||= await tryLock();
         if (holdsLock) return;
         // After a reload, the old page may hold on for a moment.
-        await pause(LOCK_PAUSE_MS);
+        await sleep(LOCK_PAUSE_MS);
     }
     throw new StorageError('in-use');
 }
@@ -45,7 +45,7 @@ async function recoverFromTakenFiles(error: unknown): Promise<never> {
     if (!filesTaken) throw error;
     if (sessionStorage.getItem(RELOADED_KEY)) throw new StorageError('in-use', { cause: error });
     sessionStorage.setItem(RELOADED_KEY, 'yes');
-    await pause(WORKER_EXIT_MS);
+    await sleep(WORKER_EXIT_MS);
     location.reload();
     return untilPageCloses();
 }

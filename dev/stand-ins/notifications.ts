@@ -1,11 +1,10 @@
-import { EVERY_DAY } from '@/constants/defaults';
 import { useOverlays } from '@/dev/phone/overlays';
 import { type ArmedAlert, changePhone, usePhoneState } from '@/dev/phone/state';
 import { clock } from '@/dev/stand-ins/clock';
 import { readRingChecks } from '@/dev/stand-ins/system-settings';
 import type { Instant } from '@/types/entities';
 import type { Alert, AlertEvent, AlertRef, Permission, ResendDelay, Scheduler } from '@/types/scheduler';
-import { nextOccurrence } from '@/utils/routine-occurrences';
+import { nextFiring } from '@/utils/routine-occurrences';
 
 // The clock can be moved at any moment, so no sleep is long.
 const LONGEST_SLEEP_MS = 1000;
@@ -35,8 +34,7 @@ async function arm(at: Date, alert: Omit<Alert, 'fireAt'>): Promise<void> {
 
 function nextRound(alert: Alert, now: Date): ArmedAlert[] {
     if (!alert.repeat) return [];
-    const { weekday, hour, minute } = alert.repeat;
-    return [{ alert, nextAt: nextOccurrence({ weekdays: weekday ? [weekday] : EVERY_DAY, timeOfDay: `${hour}:${minute}` }, now).toISOString() }];
+    return [{ alert, nextAt: nextFiring(alert.repeat, now).toISOString() }];
 }
 
 /** A repeat that was missed several times rings once. A refused alert is used up unseen. */

@@ -1,4 +1,5 @@
 import type { Alert } from '@/types/scheduler';
+import { sleep } from '@/utils/sleep';
 
 const WRITE_LANDS_WITHIN_MS = 250;
 /** Notifee reports a delivery first, and then rewrites that alert's row and alarm from the old values. */
@@ -18,8 +19,6 @@ interface OpenWrite {
     /** What the row is about to hold. Left out when the write is Notifee's own. */
     row?: Alert | null;
 }
-
-const sleep = (milliseconds: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 /**
  * On Android, Notifee answers before it writes to its database, and the writes land in any order.

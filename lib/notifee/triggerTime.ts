@@ -1,6 +1,5 @@
-import { EVERY_DAY } from '@/constants/defaults';
 import type { Alert } from '@/types/scheduler';
-import { nextOccurrence } from '@/utils/routine-occurrences';
+import { nextFiring } from '@/utils/routine-occurrences';
 
 const SECOND_MS = 1000;
 
@@ -13,5 +12,5 @@ export function toWholeSecond(moment: Date): number {
 export function startOutsideGap({ fireAt, repeat }: Alert): Date {
     const start = new Date(fireAt);
     if (!repeat || (start.getHours() === repeat.hour && start.getMinutes() === repeat.minute)) return start;
-    return nextOccurrence({ weekdays: repeat.weekday ? [repeat.weekday] : EVERY_DAY, timeOfDay: `${repeat.hour}:${repeat.minute}` }, start);
+    return nextFiring(repeat, start);
 }

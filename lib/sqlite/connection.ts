@@ -1,3 +1,5 @@
+import { ignore } from '@/utils/queue';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that the repository uses. */
@@ -16,7 +18,7 @@ export async function inTransaction<Result>(db: SqlConnection, work: () => Promi
         return result;
     } catch (error) {
         // SQLite rolls back by itself on a full disk, and then refuses to do it again.
-        await db.execAsync('ROLLBACK').catch(() => {});
+        await db.execAsync('ROLLBACK').catch(ignore);
         throw error;
     }
 }
