@@ -57,8 +57,9 @@ export class App {
     /** Writes and saves a note, from the Inbox or Pending. */
     async compose(body: string, when: When) {
         await this.button('New message').click();
-        await this.field('Message').fill(body);
+        // First, because a time in the text adds a chip that moves these fields.
         await this.setTiming(when);
+        await this.field('Message').fill(body);
         await this.button('Save').click();
         await expect(this.heading('Pending')).toBeVisible();
     }
